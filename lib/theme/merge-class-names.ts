@@ -1,0 +1,1 @@
+export { twMerge as mergeClassNames } from 'tailwind-merge';
