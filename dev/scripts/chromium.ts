@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    directories
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find((candidate) => existsSync(candidate));
+  if (executablePath === undefined) {
+    throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set');
+  }
+  return executablePath;
+}

@@ -1,0 +1,62 @@
+import type { SqlConnection } from '@/lib/services/types';
+import type { LocalDate } from '@/types/calendar';
+import type { TrainingDay, TrainingLog } from '@/types/program';
+import type { DatedDuration, TrainingOverview } from '@/types/session';
+import type { VariantId } from '@/types/variant';
+
+import { listEnrollments } from './enrollments';
+import { listRecords } from './records';
+import { hasAnySession } from './sessions';
+import { loadSettings } from './settings';
+
+/** One row per date. A date has at most one completed program session, which MAX selects. */
+function listTrainingDays(sql: SqlConnection): Promise<TrainingDay[]> {
+  return sql.getAllAsync<TrainingDay>(
+    `SELECT local_date AS date, MAX(program_day_index) AS programDayIndex,
+       MAX(ref_id) FILTER (WHERE program_day_index IS NOT NULL) AS enrollmentId
+     FROM sessions WHERE status = 'completed' GROUP BY local_date ORDER BY local_date`,
+    [],
+  );
+}
+
+export async function loadTrainingLog(sql: SqlConnection): Promise<TrainingLog> {
+  return { trainingDays: await listTrainingDays(sql), enrollments: await listEnrollments(sql) };
+}
+
+export async function loadTrainingOverview(sql: SqlConnection): Promise<TrainingOverview> {
+  return {
+    log: await loadTrainingLog(sql),
+    records: await listRecords(sql),
+    longestStreak: (await loadSettings(sql)).longestStreak,
+    hasSessions: await hasAnySession(sql),
+  };
+}
+
+/** Both dates are inclusive; a null startDate means no lower bound. */
+export function listDailyBests(
+  sql: SqlConnection,
+  variantId: VariantId,
+  startDate: LocalDate | null,
+  endDate: LocalDate,
+): Promise<DatedDuration[]> {
+  return sql.getAllAsync<DatedDuration>(
+    `SELECT s.local_date AS date, MAX(hold.actual_ms) AS durationMs
+     FROM sessions s CROSS JOIN set_results hold ON hold.session_id = s.id
+     WHERE s.local_date BETWEEN ? AND ? AND hold.variant_id = ? AND hold.actual_ms > 0
+     GROUP BY s.local_date ORDER BY s.local_date`,
+    [startDate ?? '', endDate, variantId],
+  );
+}
+
+/** Both dates are inclusive. */
+export function listDailyTotals(
+  sql: SqlConnection,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<DatedDuration[]> {
+  return sql.getAllAsync<DatedDuration>(
+    `SELECT local_date AS date, SUM(total_hold_ms) AS durationMs
+     FROM sessions WHERE local_date BETWEEN ? AND ? GROUP BY local_date`,
+    [startDate, endDate],
+  );
+}
