@@ -1,0 +1,1 @@
+export { VariantPickerScreen as default } from '@/components/home/variant-picker-screen';
