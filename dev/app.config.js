@@ -8,6 +8,6 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  web: { output: 'single' },
+  web: { output: 'single', favicon: require.resolve('../assets/images/icon.png') },
   plugins: [['expo-router', { sitemap: false }]],
 };

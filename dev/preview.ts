@@ -37,16 +37,27 @@ function followColorScheme(): void {
   darkQuery.addEventListener('change', applyScheme);
 }
 
+/** In a browser SQLite has no shared memory, so it uses the phone's WAL mode only under this lock. */
+async function lockExclusively(connection: SqlConnection): Promise<SqlConnection> {
+  await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return connection;
+}
+
 /** Recreates the scenario database, which is separate from the preview's own. */
 async function openScenarioConnection(scenario: Scenario): Promise<SqlConnection> {
   // Deleting a file that does not exist throws, so it is opened first.
   await (await openDatabaseAsync(SCENARIO_FILE_NAME)).closeAsync();
   await deleteDatabaseAsync(SCENARIO_FILE_NAME);
 
-  const connection = new ObservedConnection(await openDatabaseAsync(SCENARIO_FILE_NAME));
-  const database = await openDatabase(connection);
+  const seedConnection = await openDatabaseAsync(SCENARIO_FILE_NAME);
+  const database = await openDatabase(seedConnection);
   const seed = scenario.createSeed?.(toLocalDate(Date.now())) ?? {};
   await database.runTransaction((sql) => seedDatabase(sql, seed));
+  // The app gets a new connection, whose page cache is as cold as after a launch.
+  await seedConnection.closeAsync();
+  const connection = new ObservedConnection(
+    await lockExclusively(await openDatabaseAsync(SCENARIO_FILE_NAME)),
+  );
   await scenario.prepareConnection?.(connection);
   return connection;
 }
@@ -72,7 +83,7 @@ export function startPreview(): Services {
   return installProbes({
     clock: deviceClock,
     appState: deviceAppState,
-    openConnection: openDeviceConnection,
+    openConnection: async () => lockExclusively(await openDeviceConnection()),
     preferences: devicePreferences,
     region: deviceRegion,
     sound: createDeviceSound(),

@@ -24,7 +24,7 @@ export const MORNING_WORKOUT = createWorkoutFixture({
 /** 20 steps, 10 rounds and 400 sets in 89:55. */
 export const LARGEST_WORKOUT = createWorkoutFixture({
   id: 'largest',
-  name: 'Ninety minutes of obliques, both sides 💪',
+  name: 'Ninety minutes of obliques on both sides',
   rounds: 10,
   steps: createRange(20).map((index) => ({
     variantId: 'side',

@@ -42,14 +42,14 @@ function DetailContent({ detail: { entry, setResults } }: { detail: SessionDetai
         <Text role="heading" variant="title" className="text-center">
           {formatSessionTitle(t, entry)}
         </Text>
-        <Text variant="caption">
+        <Text variant="caption" className="mb-2">
           {joinLabels(
             formatRelativeDate(entry.localDate),
             formatTimeOfDay(toTimeOfDay(entry.startedAt)),
           )}
         </Text>
         <TotalHoldTime session={entry} />
-        <View className="flex-row gap-2">
+        <View className="mt-1 flex-row gap-2">
           <SessionBadges entry={entry} />
         </View>
       </View>

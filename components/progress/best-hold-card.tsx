@@ -70,7 +70,7 @@ export function BestHoldCard({ variantId, hasSessions }: Props): ReactElement {
   const [range, setRange] = useState<ChartRange>('days30');
   const emptyHint = t(hasSessions ? 'progress.emptyRangeHint' : 'progress.emptyHint');
   return (
-    <Card className="gap-2">
+    <Card className="gap-1.5 py-3">
       <QueryView query={useBestHoldSeries(variantId, range)}>
         {/* The key clears the touched point when the series changes. */}
         {(series) => (

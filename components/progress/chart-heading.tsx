@@ -14,7 +14,7 @@ export function ChartHeading({ caption, value, children }: Props): ReactElement 
     <View accessible>
       <Text variant="caption">{caption}</Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="display" className="text-4xl">
+        <Text variant="display" className="text-3xl">
           {value}
         </Text>
         {children}

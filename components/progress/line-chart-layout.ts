@@ -3,7 +3,7 @@ import { type BestHoldSeries, buildAxisTicksMs, findPeak } from '@/lib/domain/ch
 import { countDaysBetween } from '@/lib/domain/local-date';
 import type { DatedDuration } from '@/types/session';
 
-export const PLOT_HEIGHT = 150;
+export const PLOT_HEIGHT = 132;
 
 /** Keeps the markers and the axis labels at the extremes inside the drawing. */
 const PLOT_INSET = 9;

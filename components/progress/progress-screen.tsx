@@ -36,7 +36,7 @@ function StreakTile({ icon, color, label, dayCount }: TileProps): ReactElement {
       accessible
       role="group"
       aria-label={`${label}, ${dayCount} ${unit}`}
-      className="flex-1 flex-row items-center gap-2.5 px-3 py-2.5"
+      className="flex-1 flex-row items-center gap-2.5 px-3 py-2"
     >
       <Icon icon={icon} color={color} size={24} />
       <View className="flex-1">
@@ -78,7 +78,7 @@ function ProgressContent({ overview }: { overview: TrainingOverview }): ReactEle
       </View>
       <VariantChips<never> value={variantId} onChange={setVariantId} />
       <BestHoldCard variantId={variantId} hasSessions={overview.hasSessions} />
-      <Card>
+      <Card className="py-3">
         <QueryView query={useWeeklyTotals()}>{(weeks) => <WeeklyChart weeks={weeks} />}</QueryView>
       </Card>
     </TabContent>

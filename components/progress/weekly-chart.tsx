@@ -14,7 +14,7 @@ import type { DatedDuration } from '@/types/session';
 import { ChartHeading } from './chart-heading';
 
 const BAR_WIDTH = 36;
-const MAX_BAR_HEIGHT = 72;
+const MAX_BAR_HEIGHT = 60;
 /** An empty week keeps a visible baseline. */
 const MIN_BAR_HEIGHT = 3;
 
@@ -38,7 +38,7 @@ export function WeeklyChart({ weeks }: { weeks: readonly DatedDuration[] }): Rea
         caption={getCaption(selectedIndex)}
         value={formatMinutesSeconds(getItem(weeks, selectedIndex).durationMs)}
       />
-      <View role="group" aria-label={t('progress.weeklyChart')} className="-mx-2.5 flex-row">
+      <View role="group" aria-label={t('progress.weeklyChart')} className="-mx-2.5 -mt-1 flex-row">
         {weeks.map(({ date, durationMs }, index) => {
           const height = Math.max(MIN_BAR_HEIGHT, (durationMs / maxMs) * MAX_BAR_HEIGHT);
           const isSelected = index === selectedIndex;
@@ -47,7 +47,7 @@ export function WeeklyChart({ weeks }: { weeks: readonly DatedDuration[] }): Rea
               key={date}
               aria-label={`${getCaption(index)}, ${formatMinutesSeconds(durationMs)}`}
               accessibilityState={{ selected: isSelected }}
-              className="flex-1 items-center justify-end gap-1"
+              className="flex-1 items-center justify-end gap-0.5"
               onPress={() => setSelectedIndex(index)}
             >
               <Text variant="caption" allowFontScaling={false} className="text-[11px] leading-4">

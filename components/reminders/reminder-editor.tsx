@@ -17,6 +17,7 @@ import { toggleWeekday } from '@/lib/domain/reminders';
 import { useCalendar, useDateFormats } from '@/lib/hooks/use-calendar';
 import { useDeleteReminder, useSaveReminder } from '@/lib/hooks/use-reminders';
 import { useServices } from '@/lib/services/context';
+import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
 import type { TimeOfDay, Weekday } from '@/types/calendar';
 import type { ReminderInput } from '@/types/reminder';
 
@@ -57,16 +58,17 @@ function TimeField({ value, onChange }: FieldProps<TimeOfDay>): ReactElement {
 function WeekdaysField({ value, onChange }: FieldProps<Weekday[]>): ReactElement {
   const { firstWeekday } = useCalendar();
   const { formatWeekday } = useDateFormats();
+  const isSmallWindow = useIsSmallWindow();
   return (
-    // The negative margin makes room for seven 44 pt targets on a 320 pt screen.
-    <View className="-mx-2.5 flex-row">
+    // The larger negative margin makes room for seven 44 pt targets on a 320 pt screen.
+    <View className={`flex-row justify-between ${isSmallWindow ? '-mx-2.5' : '-mx-0.5'}`}>
       {listWeekdays(firstWeekday).map((weekday) => (
         <Touchable
           key={weekday}
           role="checkbox"
           aria-label={formatWeekday(weekday)}
           aria-checked={value.includes(weekday)}
-          className="flex-1 items-center justify-center"
+          className="items-center justify-center"
           onPress={() => onChange(toggleWeekday(value, weekday))}
         >
           <WeekdayChip

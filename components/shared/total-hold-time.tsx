@@ -9,7 +9,7 @@ import type { Session } from '@/types/session';
 export function TotalHoldTime({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible className="items-center pb-1">
+    <View accessible className="-mt-2 items-center">
       <Text variant="display" className="text-6xl">
         {formatSessionTotal(session)}
       </Text>

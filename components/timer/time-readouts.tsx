@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type TextStyle, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import {
@@ -21,30 +22,34 @@ interface Props {
   timer: ActiveTimer;
 }
 
+function getDigitStyle(fontSize: number): TextStyle {
+  return { fontSize, lineHeight: fontSize * 1.2 };
+}
+
 export function TimeDisplay({ timer, fontSize }: Props & { fontSize: number }): ReactElement {
   const elapsedMs = usePhaseElapsedMs(timer, MS_PER_TENTH);
   const text = formatTimerDisplay(elapsedMs, getCurrentPhase(timer).durationMs);
   // A free hold left running past 99 minutes has more digits.
   const fittedSize = (fontSize * STANDARD_DISPLAY_LENGTH) / text.length;
-  const lineHeight = fontSize * 1.2;
   return (
-    <Text
-      role="timer"
-      variant="display"
-      allowFontScaling={false}
-      className="text-white"
-      style={{ fontSize: fittedSize, lineHeight }}
-    >
-      {text.slice(0, -2)}
+    <View accessible role="timer" className="flex-row items-baseline">
+      <Text
+        variant="display"
+        allowFontScaling={false}
+        className="text-white"
+        style={getDigitStyle(fittedSize)}
+      >
+        {text.slice(0, -2)}
+      </Text>
       <Text
         variant="display"
         allowFontScaling={false}
         className="text-white/80"
-        style={{ fontSize: fittedSize * 0.46, lineHeight }}
+        style={getDigitStyle(fittedSize * 0.46)}
       >
         {text.slice(-2)}
       </Text>
-    </Text>
+    </View>
   );
 }
 

@@ -53,7 +53,7 @@ const SESSION_STATES: ScreenState[] = [
     'timer-many-sets',
     'regular',
     '/workouts',
-    pressButton(/^(Start|Započni): Ninety/),
+    pressButton(() => /^(Start|Započni): Ninety/),
     runTimer(1_900_000),
   ],
   ['timer-free-no-record', 'empty', '/', startClassic, runTimer(26_000)],
@@ -68,7 +68,7 @@ const SESSION_STATES: ScreenState[] = [
     'summary-correction',
     'summary-partial',
     '/',
-    pressButton(/^(Set|Serija) 3/),
+    pressButton(() => /^(Set|Serija) 3/),
     (app) => app.fillField(app.t('summary.correctionLabel'), '15'),
   ],
   [

@@ -5,6 +5,14 @@ import type { SqlConnection } from '@/lib/services/types';
 
 import { MIGRATIONS } from './migrations';
 
+// cache_size is in KiB when negative. 16 MiB holds the indexes of ten years of sessions.
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -16384;
+`;
+
 type Operation<Result> = (sql: SqlConnection) => Promise<Result>;
 
 /**
@@ -47,9 +55,7 @@ async function initializeSchema(sql: SqlConnection, migrations: readonly string[
     throw new NewerSchemaError(storedVersion, migrations.length);
   }
 
-  await sql.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-  );
+  await sql.execAsync(CONNECTION_PRAGMAS);
   if (storedVersion === migrations.length) return;
   await runInTransaction(sql, async () => {
     for (const migration of migrations.slice(storedVersion)) await sql.execAsync(migration);

@@ -41,7 +41,8 @@ export async function listHistoryPage(
   }
   if (filter.variantId !== null) {
     conditions.push(
-      'EXISTS (SELECT 1 FROM set_results WHERE session_id = s.id AND variant_id = ?)',
+      `EXISTS (SELECT 1 FROM set_results
+       WHERE variant_id = ? AND local_date = s.local_date AND session_id = s.id)`,
     );
     params.push(filter.variantId);
   }

@@ -26,7 +26,8 @@ export const MIGRATIONS: readonly string[] = [
     planned_set_count INTEGER NOT NULL CHECK (planned_set_count >= 1),
     total_hold_ms INTEGER NOT NULL CHECK (total_hold_ms >= 0),
     effort INTEGER CHECK (effort BETWEEN 1 AND 5),
-    note TEXT CHECK (length(note) <= 200)
+    note TEXT CHECK (length(note) <= 200),
+    UNIQUE (id, local_date)
   ) STRICT;
   CREATE INDEX sessions_by_date ON sessions (local_date, started_at, id);
   CREATE INDEX sessions_by_source ON sessions (source, local_date, started_at, id);
@@ -34,15 +35,18 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE set_results (
     id TEXT PRIMARY KEY NOT NULL,
-    session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    session_id TEXT NOT NULL,
+    -- The session's date, so that charts and filters read one index. The foreign key keeps it equal.
+    local_date TEXT NOT NULL,
     set_order INTEGER NOT NULL CHECK (set_order >= 0),
     variant_id TEXT NOT NULL,
     side TEXT CHECK (side IN ('left', 'right')),
     target_ms INTEGER CHECK (target_ms > 0),
     actual_ms INTEGER NOT NULL CHECK (actual_ms >= 0 AND actual_ms <= target_ms),
-    UNIQUE (session_id, set_order)
+    UNIQUE (session_id, set_order),
+    FOREIGN KEY (session_id, local_date) REFERENCES sessions (id, local_date) ON DELETE CASCADE
   ) STRICT;
-  CREATE INDEX set_results_by_session ON set_results (session_id, variant_id, actual_ms);
+  CREATE INDEX set_results_by_date ON set_results (variant_id, local_date, session_id, actual_ms);
   CREATE INDEX set_results_by_length ON set_results (variant_id, actual_ms DESC);
 
   CREATE TABLE records (

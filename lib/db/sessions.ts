@@ -27,9 +27,11 @@ export async function insertSessions(
     [JSON.stringify(sessions)],
   );
   await sql.runAsync(
-    `INSERT INTO set_results (id, session_id, set_order, variant_id, side, target_ms, actual_ms)
-     SELECT value ->> 'id', value ->> 'sessionId', value ->> 'order', value ->> 'variantId',
-       value ->> 'side', value ->> 'targetMs', value ->> 'actualMs'
+    `INSERT INTO set_results (id, session_id, local_date, set_order, variant_id, side, target_ms,
+       actual_ms)
+     SELECT value ->> 'id', value ->> 'sessionId',
+       (SELECT local_date FROM sessions WHERE id = value ->> 'sessionId'), value ->> 'order',
+       value ->> 'variantId', value ->> 'side', value ->> 'targetMs', value ->> 'actualMs'
      FROM json_each(?)`,
     [JSON.stringify(setResults)],
   );

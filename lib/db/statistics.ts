@@ -40,11 +40,10 @@ export function listDailyBests(
   endDate: LocalDate,
 ): Promise<DatedDuration[]> {
   return sql.getAllAsync<DatedDuration>(
-    `SELECT s.local_date AS date, MAX(hold.actual_ms) AS durationMs
-     FROM sessions s CROSS JOIN set_results hold ON hold.session_id = s.id
-     WHERE s.local_date BETWEEN ? AND ? AND hold.variant_id = ? AND hold.actual_ms > 0
-     GROUP BY s.local_date ORDER BY s.local_date`,
-    [startDate ?? '', endDate, variantId],
+    `SELECT local_date AS date, MAX(actual_ms) AS durationMs
+     FROM set_results WHERE variant_id = ? AND local_date BETWEEN ? AND ?
+     GROUP BY local_date HAVING durationMs > 0 ORDER BY local_date`,
+    [variantId, startDate ?? '', endDate],
   );
 }
 

@@ -37,7 +37,7 @@ export interface WorkoutValidation {
   isStepCountValid: boolean;
   isRoundsValid: boolean;
   isTooLong: boolean;
-  /** null while a number is invalid. */
+  /** null while a number is unreadable or above its limit. */
   durationMs: number | null;
   /** null while anything is invalid. */
   definition: WorkoutDefinition | null;
@@ -95,8 +95,9 @@ export function parseField(text: string, range: IntegerRange): number | null {
   return value !== null && isInRange(value, range) ? value : null;
 }
 
+/** Accepts a hold below the minimum, so that the total stays visible while a number is typed. */
 function parseStep({ variantId, side, holdText, restText }: StepForm): WorkoutStep | null {
-  const holdSec = parseField(holdText, WORKOUT_LIMITS.holdSec);
+  const holdSec = parseField(holdText, { ...WORKOUT_LIMITS.holdSec, min: 0 });
   const restAfterSec = parseField(restText, WORKOUT_LIMITS.restAfterSec);
   if (holdSec === null || restAfterSec === null) return null;
   return { variantId, side: getVariant(variantId).hasSides ? side : null, holdSec, restAfterSec };
@@ -116,7 +117,9 @@ export function validateWorkoutForm(form: WorkoutForm): WorkoutValidation {
 
   const durationMs = calculateDurationMs(expandWorkout({ steps, rounds }));
   const isTooLong = durationMs > WORKOUT_LIMITS.maxDurationMinutes * MS_PER_MINUTE;
-  const isValid = fieldResults.isNameValid && fieldResults.isStepCountValid && !isTooLong;
+  const areHoldsValid = steps.every((step) => isInRange(step.holdSec, WORKOUT_LIMITS.holdSec));
+  const isValid =
+    fieldResults.isNameValid && fieldResults.isStepCountValid && areHoldsValid && !isTooLong;
   const definition = isValid ? { name: form.name.trim(), rounds, steps } : null;
   return { ...fieldResults, isTooLong, durationMs, definition };
 }
