@@ -3,7 +3,7 @@ import { loadSettings } from '@/lib/db/settings';
 import type { Settings } from '@/types/settings';
 import type { CueKind } from '@/types/timer';
 
-export interface CuePlayer {
+interface CuePlayer {
   /** Reads the settings ahead of a session, so that no cue waits for the database. */
   prepare(): Promise<void>;
   play(cue: CueKind): void;

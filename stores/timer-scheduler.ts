@@ -9,7 +9,7 @@ interface TimerCallbacks {
   onCheckpointDue: () => void;
 }
 
-export interface TimerScheduler {
+interface TimerScheduler {
   /** Aims one timeout at timer's next event and keeps the screen on. null releases both. */
   schedule(timer: RunningTimer | null): void;
 }

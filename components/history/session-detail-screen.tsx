@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { navigateBack } from '@/components/layout/navigate-back';
+import { navigateBack } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/screen';
 import { StackContent } from '@/components/layout/screen-content';
 import { DeleteButton } from '@/components/shared/delete-button';

@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -6,6 +6,7 @@ import { useSessionStage } from '@/lib/hooks/use-active-session';
 import { useServices } from '@/lib/services/context';
 import { useThemeColors } from '@/lib/theme/use-theme-colors';
 
+import { navigateHome } from './navigation';
 import { NoticeToast } from './notice-toast';
 
 const SESSION_SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
@@ -22,7 +23,7 @@ export function RootNavigator(): ReactElement {
 
   useEffect(() => {
     if (stage !== null) return undefined;
-    return notificationTaps.subscribe(() => router.dismissTo('/'));
+    return notificationTaps.subscribe(navigateHome);
   }, [notificationTaps, stage]);
 
   return (

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
-import { navigateBack } from './navigate-back';
+import { navigateBack } from './navigation';
 
 /** The background of a screen, with its content clear of the status bar. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {

@@ -9,7 +9,7 @@ export const PLOT_HEIGHT = 132;
 const PLOT_INSET = 9;
 const EMPTY_AXIS_MAX_MS = 45_000;
 
-export interface PlottedPoint extends DatedDuration {
+interface PlottedPoint extends DatedDuration {
   x: number;
   y: number;
 }

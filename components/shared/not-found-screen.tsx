@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { navigateHome } from '@/components/layout/navigation';
 import { ScreenFrame } from '@/components/layout/screen';
 
 import { EmptyState } from './empty-state';
@@ -14,7 +14,7 @@ export function NotFoundState(): ReactElement {
       illustration={SearchX}
       title={t('errors.notFoundTitle')}
       message={t('errors.notFoundMessage')}
-      action={{ label: t('errors.goHome'), onPress: () => router.dismissTo('/') }}
+      action={{ label: t('errors.goHome'), onPress: navigateHome }}
     />
   );
 }

@@ -3,7 +3,7 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/layout/navigate-back';
+import { navigateBack } from '@/components/layout/navigation';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 
 interface Props {

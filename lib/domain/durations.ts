@@ -8,7 +8,7 @@ export function floorToStep(durationMs: number, stepMs: number): number {
   return Math.floor(durationMs / stepMs) * stepMs;
 }
 
-export function ceilToStep(durationMs: number, stepMs: number): number {
+function ceilToStep(durationMs: number, stepMs: number): number {
   return Math.ceil(durationMs / stepMs) * stepMs;
 }
 

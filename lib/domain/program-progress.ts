@@ -33,7 +33,7 @@ interface FinishedProgress extends ProgressBase {
 
 export type ProgramProgress = OngoingProgress | FinishedProgress;
 
-export type CalendarDayState = 'done' | 'next' | 'locked' | 'rest';
+type CalendarDayState = 'done' | 'next' | 'locked' | 'rest';
 
 function findOpeningDate(
   log: TrainingLog,

@@ -5,7 +5,7 @@ import { VARIANT_IDS } from './variants';
 
 const MIN_RECORD_MS = 5000;
 
-export interface NewRecord {
+interface NewRecord {
   variantId: VariantId;
   bestMs: number;
   previousBestMs: number | null;

@@ -57,7 +57,7 @@ export function listHolds(draft: SessionDraft): Hold[] {
   });
 }
 
-export function countCompletedSets(draft: SessionDraft): number {
+function countCompletedSets(draft: SessionDraft): number {
   return listHolds(draft).filter(
     (hold) => hold.actualMs >= (hold.targetMs ?? MIN_COMPLETED_FREE_HOLD_MS),
   ).length;

@@ -4,7 +4,7 @@ import type { SetSpec } from '@/types/variant';
 import { sumValues } from './arrays';
 import { MS_PER_SECOND } from './durations';
 
-export interface SetGroup {
+interface SetGroup {
   set: SetSpec;
   count: number;
 }

@@ -1,12 +1,12 @@
 import type { VariantId } from '@/types/variant';
 
-export interface FigureStroke {
+interface FigureStroke {
   path: string;
   width: number;
   opacity?: number;
 }
 
-export interface FigureShape {
+interface FigureShape {
   head: { x: number; y: number };
   strokes: FigureStroke[];
 }

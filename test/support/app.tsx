@@ -2,15 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/layout/app-providers';
-import { FakeClock } from '@/test/fakes/clock';
 import { FakeTimePicker } from '@/test/fakes/time-picker';
 
-import { createTestDevice, type DeviceOptions } from './device';
+import { createTestDevice, type DeviceOptions, restartClock } from './device';
 
 const FLUSH_ROUND_COUNT = 4;
 
 /** Lets pending queries and renders finish without advancing the time. */
-export async function flushUpdates() {
+async function flushUpdates() {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(0));
   }
@@ -23,7 +22,7 @@ export async function advanceClock(durationMs) {
 
 /** Runs action, such as an event of a fake, and waits for its updates. */
 export async function dispatchEvent(action) {
-  await act(async () => action());
+  await act(async () => void action());
   await flushUpdates();
 }
 
@@ -46,9 +45,7 @@ export async function renderApp({ url, ...options }: DeviceOptions & { url?: str
 /** Ends the process without warning and launches again after downtimeMs. */
 export async function relaunchApp(device, { downtimeMs = 0, url = '/' } = {}) {
   screen.unmount();
-  jest.clearAllTimers();
-  jest.setSystemTime(device.clock.read().wallMs + downtimeMs);
-  device.clock = new FakeClock();
+  device.clock = restartClock(device.clock, downtimeMs);
   await launchApp(device, url);
 }
 

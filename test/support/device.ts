@@ -66,6 +66,15 @@ export async function createTestContext(options?: DeviceOptions) {
   return { ...device, context: await createActionContext(device, i18n) };
 }
 
+/** Drops every pending timeout and returns the clock of a process that starts after downtimeMs. */
+export function restartClock(clock, downtimeMs) {
+  // Read first: clearAllTimers also resets the fake time.
+  const { wallMs } = clock.read();
+  jest.clearAllTimers();
+  jest.setSystemTime(wallMs + downtimeMs);
+  return new FakeClock();
+}
+
 /** Formats recorded cues as "hold@5", with the time in seconds since startMs. */
 export function formatCues(calls, startMs) {
   return calls.map(({ cue, timeMs }) => `${cue}@${(timeMs - startMs) / 1000}`);
