@@ -1,8 +1,7 @@
-import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
-
 import { createDeviceServices } from '@/lib/device/services';
 import { Root } from '@/root';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { startPreview } from './preview';
 

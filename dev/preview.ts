@@ -1,6 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
 import { openDatabase } from '@/lib/db/database';
 import { deviceAppState } from '@/lib/device/app-state';
 import { deviceClock } from '@/lib/device/clock';
@@ -21,6 +18,8 @@ import { FakeNotificationScheduler } from '@/test/fakes/notification-scheduler';
 import { ObservedConnection } from '@/test/fakes/observed-connection';
 import { FakeTimePicker } from '@/test/fakes/time-picker';
 import { seedDatabase } from '@/test/fixtures/seed';
+import { randomUUID } from 'expo-crypto';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { installProbes } from './bench/probes';
 import { type Scenario, SCENARIOS } from './scenarios';

@@ -11,7 +11,7 @@ import type { LocalDate } from '@/types/calendar';
 
 const TEN_YEARS_IN_DAYS = 3650;
 
-export const MORNING_WORKOUT = createWorkoutFixture({
+const MORNING_WORKOUT = createWorkoutFixture({
   id: 'morning',
   name: 'Morning core',
   rounds: 2,
@@ -32,6 +32,16 @@ export const LARGEST_WORKOUT = createWorkoutFixture({
     holdSec: index % 2 === 0 ? 8 : 9,
     restAfterSec: 5,
   })),
+});
+
+/** 10:03 of short phases. */
+export const TEN_MINUTE_WORKOUT = createWorkoutFixture({
+  name: 'Ten minutes',
+  rounds: 10,
+  steps: [
+    { variantId: 'side', side: 'both', holdSec: 12, restAfterSec: 5 },
+    { variantId: 'classic', side: null, holdSec: 20, restAfterSec: 7 },
+  ],
 });
 
 export const SAMPLE_REMINDERS = [

@@ -12,7 +12,7 @@ import {
   createTimerCheckpoint,
   createWorkoutDraft,
 } from '@/test/fixtures/drafts';
-import { createReminderFixture, createWorkoutFixture } from '@/test/fixtures/entities';
+import { createReminderFixture } from '@/test/fixtures/entities';
 import type { Seed } from '@/test/fixtures/seed';
 import type { Checkpoint } from '@/types/active-session';
 import type { LocalDate } from '@/types/calendar';
@@ -23,6 +23,7 @@ import {
   createTenYearSeed,
   LARGEST_WORKOUT,
   SAMPLE_REMINDERS,
+  TEN_MINUTE_WORKOUT,
 } from './sample-data';
 
 export interface Scenario {
@@ -90,20 +91,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   finished: { createSeed: (today) => createBeginnerSeed(today, 30, 0) },
   'sessions-1000': { createSeed: (today) => createTenYearSeed(today, 1000) },
   'sessions-10000': { createSeed: (today) => createTenYearSeed(today, 10_000) },
-  intervals: {
-    createSeed: () => ({
-      workouts: [
-        createWorkoutFixture({
-          name: 'Ten minutes',
-          rounds: 10,
-          steps: [
-            { variantId: 'side', side: 'both', holdSec: 12, restAfterSec: 5 },
-            { variantId: 'classic', side: null, holdSec: 20, restAfterSec: 7 },
-          ],
-        }),
-      ],
-    }),
-  },
+  intervals: { createSeed: () => ({ workouts: [TEN_MINUTE_WORKOUT] }) },
 
   restored: createPausedScenario(MS_PER_MINUTE),
   'pause-expired': createPausedScenario(45 * MS_PER_MINUTE),

@@ -1,7 +1,6 @@
-import { test } from '@playwright/test';
-
 import { AppDriver } from '@/e2e/support/app-driver';
 import { openScreenState, SCREEN_STATES } from '@/e2e/support/screen-states';
+import { test } from '@playwright/test';
 
 const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };

@@ -1,8 +1,8 @@
 // Renders the classic plank figure into the icon and splash images in assets/images.
-import { chromium } from '@playwright/test';
 
 import { lightColors } from '@/lib/theme/colors';
 import { FIGURE_HEAD_RADIUS, figureShapes } from '@/lib/theme/figures';
+import { chromium } from '@playwright/test';
 
 import { findChromium } from './chromium';
 

@@ -3,7 +3,7 @@ import type { AppDriver } from './app-driver';
 type Step = (app: AppDriver) => Promise<void>;
 
 /** A state of the app: a dev scenario, a route, and the steps that follow. */
-export type ScreenState = [name: string, scenario: string, path: string, ...steps: Step[]];
+type ScreenState = [name: string, scenario: string, path: string, ...steps: Step[]];
 
 type GetLabel = (t: AppDriver['t']) => string | RegExp;
 
