@@ -36,6 +36,13 @@ function followColorScheme(): void {
   darkQuery.addEventListener('change', applyScheme);
 }
 
+/** A browser rejects play() when a clip is paused while it loads, and expo-audio leaves that unhandled. */
+function ignoreInterruptedPlayback(): void {
+  window.addEventListener('unhandledrejection', (event) => {
+    if (event.reason instanceof DOMException && event.reason.name === 'AbortError') event.preventDefault();
+  });
+}
+
 /** In a browser SQLite has no shared memory, so it uses the phone's WAL mode only under this lock. */
 async function lockExclusively(connection: SqlConnection): Promise<SqlConnection> {
   await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
@@ -76,6 +83,7 @@ function getScenarioServices(name: string): Partial<Services> {
 /** The device adapters that work in a browser, and fakes for the rest. */
 export function startPreview(): Services {
   followColorScheme();
+  ignoreInterruptedPlayback();
   const scenarioName = new URLSearchParams(window.location.search).get('scenario');
   const notificationScheduler = new FakeNotificationScheduler();
 

@@ -1,10 +1,12 @@
-import { Root } from '@rn-primitives/switch';
+
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useSelectionFeedback } from '@/lib/hooks/use-settings';
 import { mergeClassNames } from '@/lib/theme/merge-class-names';
+
+import { Touchable } from './touchable';
 
 const THUMB_TRAVEL = 20;
 
@@ -21,16 +23,15 @@ export function Switch({ label, isOn, onChange }: Props): ReactElement {
   }));
 
   return (
-    <Root
+    <Touchable
+      role="switch"
       aria-label={label}
-      // The primitive's default value text is English; the checked state is read instead.
-      aria-valuetext=""
-      checked={isOn}
-      onCheckedChange={(isChecked) => {
+      aria-checked={isOn}
+      onPress={() => {
         playSelectionFeedback();
-        onChange(isChecked);
+        onChange(!isOn);
       }}
-      className="h-11 justify-center active:opacity-70"
+      className="justify-center"
     >
       <View
         className={mergeClassNames(
@@ -42,6 +43,6 @@ export function Switch({ label, isOn, onChange }: Props): ReactElement {
           <View className="h-[22px] w-[22px] rounded-full bg-white" />
         </Animated.View>
       </View>
-    </Root>
+    </Touchable>
   );
 }
