@@ -1,6 +1,6 @@
 import { openDatabase } from '@/lib/db/database';
 import { deviceAppState } from '@/lib/device/app-state';
-import { deviceClock } from '@/lib/device/clock';
+import { createDeviceClock } from '@/lib/device/clock';
 import { devicePreferences } from '@/lib/device/preferences';
 import { deviceRegion } from '@/lib/device/region';
 import { createDeviceSound } from '@/lib/device/sound';
@@ -39,7 +39,8 @@ function followColorScheme(): void {
 /** A browser rejects play() when a clip is paused while it loads, and expo-audio leaves that unhandled. */
 function ignoreInterruptedPlayback(): void {
   window.addEventListener('unhandledrejection', (event) => {
-    if (event.reason instanceof DOMException && event.reason.name === 'AbortError') event.preventDefault();
+    if (event.reason instanceof DOMException && event.reason.name === 'AbortError')
+      event.preventDefault();
   });
 }
 
@@ -57,7 +58,7 @@ async function openScenarioConnection(scenario: Scenario): Promise<SqlConnection
 
   const seedConnection = await openDatabaseAsync(SCENARIO_FILE_NAME);
   const database = await openDatabase(seedConnection);
-  const seed = scenario.createSeed?.(toLocalDate(Date.now())) ?? {};
+  const seed = scenario.createSeed?.(toLocalDate(new Date())) ?? {};
   await database.runTransaction((sql) => seedDatabase(sql, seed));
   // The app gets a new connection, whose page cache is as cold as after a launch.
   await seedConnection.closeAsync();
@@ -88,7 +89,7 @@ export function startPreview(): Services {
   const notificationScheduler = new FakeNotificationScheduler();
 
   return installProbes({
-    clock: deviceClock,
+    clock: createDeviceClock(),
     appState: deviceAppState,
     openConnection: async () => lockExclusively(await openDeviceConnection()),
     preferences: devicePreferences,

@@ -17,10 +17,9 @@ import {
 } from '@/lib/domain/timer/engine';
 import { buildPhases } from '@/lib/domain/timer/phases';
 import {
-  addSleepTime,
+  applyBackgroundInterval,
   createCheckpoint,
   isPauseExpired,
-  markBackgroundHold,
   restoreCheckpoint,
 } from '@/lib/domain/timer/suspension';
 import type { ActiveSession, SessionDraft, TimerSession } from '@/types/active-session';
@@ -74,7 +73,7 @@ export function createActiveSessionStore(
   let isBusy = false;
   let hasCheckpointFailed = false;
 
-  function getSession(): ActiveSession | null {
+  function getSessionIfIdle(): ActiveSession | null {
     return isBusy ? null : store.getState().session;
   }
 
@@ -113,7 +112,7 @@ export function createActiveSessionStore(
   }
 
   function applyTransition(transition: TimerTransition): void {
-    const session = getSession();
+    const session = getSessionIfIdle();
     if (session?.stage !== 'timer') return;
     const { timer, cue } = transition(session.timer, clock.read().monotonicMs);
     if (cue !== null && backgroundStart === null) cuePlayer.play(cue);
@@ -150,7 +149,7 @@ export function createActiveSessionStore(
 
   /** Applies transition unless the pause limit has passed, which ends the session instead. */
   async function continueSession(transition: TimerTransition): Promise<void> {
-    const session = getSession();
+    const session = getSessionIfIdle();
     if (session?.stage !== 'timer') return;
     if (isPauseExpired(session.timer, clock.read().monotonicMs)) {
       await runExclusively(() => saveExpiredSession(session));
@@ -193,27 +192,25 @@ export function createActiveSessionStore(
       // An interrupted clip would otherwise resume on foreground.
       services.sound.stop();
       applyTransition(advanceTimer);
-      const session = getSession();
-      if (session?.stage !== 'timer') return;
-      commitSession(markBackgroundHold(session, clock.read().monotonicMs));
+      if (getSessionIfIdle()?.stage === 'timer') persistCheckpoint();
     },
 
     enterForeground() {
       const start = backgroundStart;
       backgroundStart = null;
-      const session = getSession();
+      const session = getSessionIfIdle();
       if (start === null || session?.stage !== 'timer') return;
-      setSession({ ...session, timer: addSleepTime(session.timer, start, clock.read()) });
+      setSession(applyBackgroundInterval(session, start, clock.read()));
       void continueSession(advanceTimer);
     },
 
     editDraft(edit) {
-      const session = getSession();
+      const session = getSessionIfIdle();
       if (session?.stage === 'summary') commitSession(edit(session));
     },
 
     async save() {
-      const session = getSession();
+      const session = getSessionIfIdle();
       if (session?.stage === 'summary') await runExclusively(() => saveDraft(session));
     },
 

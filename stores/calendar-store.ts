@@ -18,7 +18,8 @@ export interface CalendarState extends Calendar {
 export function createCalendarStore({ clock, region }: Services): StoreApi<CalendarState> {
   function readCalendar(): Calendar {
     const { firstWeekday, uses24HourClock } = region.read();
-    return { today: toLocalDate(clock.read().wallMs), firstWeekday, uses24HourClock };
+    const today = toLocalDate(clock.toLocalTime(clock.read().wallMs));
+    return { today, firstWeekday, uses24HourClock };
   }
   return createStore((set) => ({ ...readCalendar(), refresh: () => set(readCalendar()) }));
 }

@@ -10,7 +10,7 @@ interface TimerCallbacks {
 }
 
 interface TimerScheduler {
-  /** Aims one timeout at timer's next event and keeps the screen on. null releases both. */
+  /** Schedules one timeout for timer's next event and keeps the screen on. null releases both. */
   schedule(timer: RunningTimer | null): void;
 }
 

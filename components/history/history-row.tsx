@@ -12,6 +12,7 @@ import { formatSessionTotal } from '@/lib/domain/durations';
 import { toTimeOfDay } from '@/lib/domain/local-date';
 import { useDateFormats } from '@/lib/hooks/use-calendar';
 import { formatSessionTitle, joinLabels } from '@/lib/i18n/labels';
+import { useServices } from '@/lib/services/context';
 import { mergeClassNames } from '@/lib/theme/merge-class-names';
 import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
 import type { HistoryEntry } from '@/types/session';
@@ -39,6 +40,7 @@ export const HistoryRow = memo(function HistoryRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTimeOfDay } = useDateFormats();
+  const startTime = toTimeOfDay(useServices().clock.toLocalTime(entry.startedAt));
   const figureWidth = useIsSmallWindow() ? 40 : 52;
 
   return (
@@ -68,7 +70,7 @@ export const HistoryRow = memo(function HistoryRow({
               {formatSessionTitle(t, entry)}
             </Text>
             <Text variant="caption">
-              {joinLabels(formatTimeOfDay(toTimeOfDay(entry.startedAt)), formatSetCount(t, entry))}
+              {joinLabels(formatTimeOfDay(startTime), formatSetCount(t, entry))}
             </Text>
           </View>
           <View className="-my-1 items-end gap-0.5">

@@ -17,6 +17,7 @@ import { toTimeOfDay } from '@/lib/domain/local-date';
 import { useDateFormats } from '@/lib/hooks/use-calendar';
 import { useDeleteSession, useSessionDetail } from '@/lib/hooks/use-history';
 import { formatSessionTitle, joinLabels } from '@/lib/i18n/labels';
+import { useServices } from '@/lib/services/context';
 import type { SessionDetail } from '@/types/session';
 
 import { SessionBadges } from './session-badges';
@@ -33,6 +34,7 @@ function LabelledValue({ label, value }: { label: string; value: string }): Reac
 function DetailContent({ detail: { entry, setResults } }: { detail: SessionDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTimeOfDay } = useDateFormats();
+  const startTime = toTimeOfDay(useServices().clock.toLocalTime(entry.startedAt));
   const { effort, note } = entry;
   const unreachedCount = entry.plannedSetCount - setResults.length;
 
@@ -43,10 +45,7 @@ function DetailContent({ detail: { entry, setResults } }: { detail: SessionDetai
           {formatSessionTitle(t, entry)}
         </Text>
         <Text variant="caption" className="mb-2">
-          {joinLabels(
-            formatRelativeDate(entry.localDate),
-            formatTimeOfDay(toTimeOfDay(entry.startedAt)),
-          )}
+          {joinLabels(formatRelativeDate(entry.localDate), formatTimeOfDay(startTime))}
         </Text>
         <TotalHoldTime session={entry} />
         <View className="mt-1 flex-row gap-2">

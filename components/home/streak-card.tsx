@@ -8,12 +8,12 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { getWeekday } from '@/lib/domain/local-date';
-import { listWeekDays, type WeekDay } from '@/lib/domain/streak';
+import { listDayStatuses, type DayStatus } from '@/lib/domain/streak';
 import { useCalendar, useDateFormats } from '@/lib/hooks/use-calendar';
 import type { TrainingLog } from '@/types/program';
 import type { TrainingOverview } from '@/types/session';
 
-const CIRCLE_STATES: Record<WeekDay['state'], DayCircleState> = {
+const CIRCLE_STATES: Record<DayStatus['state'], DayCircleState> = {
   trained: 'done',
   rest: 'rest',
   open: 'next',
@@ -27,12 +27,12 @@ function WeekRow({ log }: { log: TrainingLog }): ReactElement {
   const { formatWeekday, formatWeekdayInitial } = useDateFormats();
   return (
     <View className="flex-row justify-between">
-      {listWeekDays(log, today, firstWeekday).map(({ date, state }) => (
+      {listDayStatuses(log, today, firstWeekday).map(({ date, state }) => (
         <View
           key={date}
           accessible
           role="img"
-          aria-label={`${formatWeekday(getWeekday(date))}, ${t(`home.weekDay.${state}`)}`}
+          aria-label={`${formatWeekday(getWeekday(date))}, ${t(`home.dayStatus.${state}`)}`}
           className="items-center gap-1"
         >
           <DayCircle state={CIRCLE_STATES[state]} size={32} />

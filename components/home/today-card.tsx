@@ -41,6 +41,7 @@ function CardLayout({
 }: LayoutProps): ReactElement {
   const { t } = useTranslation();
   const { program, doneDayCount, state } = progress;
+  const sentenceSize = useIsSmallWindow() ? 'text-3xl' : 'text-4xl';
   return (
     <View className="gap-3.5 rounded-2xl bg-primary p-4">
       <View>
@@ -52,7 +53,7 @@ function CardLayout({
             <Text
               role="heading"
               variant="display"
-              className={`text-primary-foreground ${state === 'ready' ? 'text-5xl' : 'text-4xl'}`}
+              className={`text-primary-foreground ${state === 'ready' ? 'text-5xl' : sentenceSize}`}
             >
               {title}
             </Text>

@@ -15,8 +15,9 @@ import { toLocalDate } from '@/lib/domain/local-date';
 import { getCalendarDayState, type ProgramProgress } from '@/lib/domain/program-progress';
 import { useDateFormats } from '@/lib/hooks/use-calendar';
 import { formatDayProgress } from '@/lib/i18n/labels';
+import { useServices } from '@/lib/services/context';
 
-/** Below this width, seven 44 pt targets fit only if the card extends into the screen's padding. */
+/** Below this width, seven 44 pt targets fit only if the card spans the whole screen. */
 const MIN_PADDED_WINDOW_WIDTH = 360;
 
 const LEGEND = [
@@ -35,18 +36,21 @@ interface Props {
 export function ProgramCalendar({ progress, selectedDayIndex, onSelectDay }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useDateFormats();
+  const { clock } = useServices();
   const isNarrow = useWindowDimensions().width < MIN_PADDED_WINDOW_WIDTH;
   const { program, enrollment } = progress;
 
   return (
-    <Card className={isNarrow ? '-mx-3 gap-2 px-0' : 'gap-2 px-2'}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-2">
+    <Card className={isNarrow ? '-mx-4 gap-2 rounded-none border-x-0 px-1' : 'gap-2 px-2'}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-2.5">
         <Text role="heading" variant="title">
           {formatDayProgress(t, progress)}
         </Text>
         {enrollment && (
           <Text variant="caption">
-            {t('programs.started', { date: formatShortDate(toLocalDate(enrollment.startedAt)) })}
+            {t('programs.started', {
+              date: formatShortDate(toLocalDate(clock.toLocalTime(enrollment.startedAt))),
+            })}
           </Text>
         )}
       </View>

@@ -12,7 +12,7 @@ import {
   type ChartRange,
   findPeak,
 } from '@/lib/domain/chart-series';
-import { formatHoldTime, formatSignedSeconds } from '@/lib/domain/durations';
+import { formatHoldTime, formatDifference } from '@/lib/domain/durations';
 import { useDateFormats } from '@/lib/hooks/use-calendar';
 import { useBestHoldSeries } from '@/lib/hooks/use-chart-series';
 import type { LocalDate } from '@/types/calendar';
@@ -46,7 +46,7 @@ function SeriesView({
             variant="label"
             className={`text-sm ${changeMs > 0 ? 'text-success' : 'text-muted-foreground'}`}
           >
-            {t(`progress.change.${series.range}`, { change: formatSignedSeconds(changeMs) })}
+            {t(`progress.change.${series.range}`, { change: formatDifference(changeMs) })}
           </Text>
         )}
       </ChartHeading>

@@ -1,5 +1,10 @@
 import { getItem } from '@/lib/domain/arrays';
-import { type BestHoldSeries, buildAxisTicksMs, findPeak } from '@/lib/domain/chart-series';
+import {
+  type BestHoldSeries,
+  buildAxisTicksMs,
+  downsamplePoints,
+  findPeak,
+} from '@/lib/domain/chart-series';
 import { countDaysBetween } from '@/lib/domain/local-date';
 import type { DatedDuration } from '@/types/session';
 
@@ -30,7 +35,7 @@ export function calculateLineChartLayout(series: BestHoldSeries, width: number):
     return PLOT_INSET + (PLOT_HEIGHT - 2 * PLOT_INSET) * (1 - durationMs / axisMaxMs);
   }
 
-  const points = series.points.map(({ date, durationMs }) => ({
+  const points = downsamplePoints(series).map(({ date, durationMs }) => ({
     date,
     durationMs,
     x: PLOT_INSET + countDaysBetween(series.startDate, date) * dayWidth,

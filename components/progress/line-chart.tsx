@@ -65,7 +65,7 @@ export function LineChart({ series, selectedDate, onSelectDate, emptyHint }: Pro
   const color = colors.accentForeground;
   const summary = peak
     ? t('progress.lineSummary', {
-        count: points.length,
+        count: series.points.length,
         best: formatHoldTime(peak.durationMs),
         date: formatShortDate(peak.date),
       })
@@ -105,7 +105,7 @@ export function LineChart({ series, selectedDate, onSelectDate, emptyHint }: Pro
                 d={linePath}
                 fill="none"
                 stroke={color}
-                strokeWidth={hasDots ? 2.5 : 1.5}
+                strokeWidth={hasDots ? 2.5 : 2}
                 strokeLinejoin="round"
               />
             </>

@@ -6,7 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { formatHoldTime, formatSignedSeconds } from '@/lib/domain/durations';
+import { formatHoldTime, formatDifference } from '@/lib/domain/durations';
 import { findNewRecords } from '@/lib/domain/records';
 import { getVariant } from '@/lib/domain/variants';
 import { useRecords } from '@/lib/hooks/use-training';
@@ -39,7 +39,7 @@ export function RecordBanner({ holds }: { holds: readonly Hold[] }): ReactElemen
               </View>
               {previousBestMs !== null && (
                 <Text variant="display" className="text-record-foreground">
-                  {formatSignedSeconds(bestMs - previousBestMs)}
+                  {formatDifference(bestMs - previousBestMs)}
                 </Text>
               )}
             </View>

@@ -5,7 +5,7 @@ import { type TextStyle, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import {
   formatMinutesSeconds,
-  formatSignedSeconds,
+  formatDifference,
   formatTimerDisplay,
   MS_PER_SECOND,
   MS_PER_TENTH,
@@ -60,5 +60,5 @@ export function SessionTimeLeft({ timer }: Props): string {
 }
 
 export function RecordMargin({ timer, recordMs }: Props & { recordMs: number }): string {
-  return formatSignedSeconds(usePhaseElapsedMs(timer, MS_PER_TENTH) - recordMs);
+  return formatDifference(usePhaseElapsedMs(timer, MS_PER_TENTH) - recordMs);
 }

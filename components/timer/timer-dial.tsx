@@ -52,20 +52,19 @@ export function TimerDial({ session, phaseLabel, color, elapsedMs }: Props): Rea
             fontSize: size * 0.1,
             lineHeight: size * 0.12,
             letterSpacing: size * 0.012,
-            marginBottom: size * -0.05,
+            marginBottom: size * -0.035,
           }}
         >
           {phaseLabel}
         </Text>
         <TimeDisplay timer={timer} fontSize={size * (116 / 348)} />
-        <View style={{ marginTop: size * -0.03 }}>
-          <PlankFigure
-            variantId={variantId}
-            side={side}
-            width={size * 0.32}
-            color="primaryForeground"
-          />
-        </View>
+
+        <PlankFigure
+          variantId={variantId}
+          side={side}
+          width={size * 0.32}
+          color="primaryForeground"
+        />
       </ProgressRing>
     </View>
   );

@@ -9,7 +9,7 @@ import { toPlannedSet } from '@/lib/domain/sets';
 import { expandWorkout } from '@/lib/domain/workouts';
 import type { SqlConnection } from '@/lib/services/types';
 import type { SessionPlan } from '@/types/active-session';
-import type { Timestamp } from '@/types/calendar';
+import type { LocalDate } from '@/types/calendar';
 import type { ProgramId } from '@/types/program';
 import type { Exercise } from '@/types/variant';
 import type { CustomWorkout } from '@/types/workout';
@@ -47,9 +47,8 @@ async function planProgramDay(
   context: ActionContext,
   sql: SqlConnection,
   programId: ProgramId,
-  startedAt: Timestamp,
+  today: LocalDate,
 ): Promise<PlanContent> {
-  const today = toLocalDate(startedAt);
   const progress = getProgramProgress(await loadTrainingLog(sql), programId, today);
   if (progress.state !== 'ready') {
     throw new Error(`programId "${programId}" is in state "${progress.state}" on ${today}`);
@@ -67,6 +66,7 @@ async function planProgramDay(
 export function planSession(context: ActionContext, request: SessionRequest): Promise<SessionPlan> {
   const { services, database } = context;
   const startedAt = services.clock.read().wallMs;
+  const localDate = toLocalDate(services.clock.toLocalTime(startedAt));
 
   async function planContent(sql: SqlConnection): Promise<PlanContent> {
     switch (request.source) {
@@ -75,7 +75,7 @@ export function planSession(context: ActionContext, request: SessionRequest): Pr
       case 'custom':
         return planCustomWorkout(request.workout);
       case 'program':
-        return planProgramDay(context, sql, request.programId, startedAt);
+        return planProgramDay(context, sql, request.programId, localDate);
     }
   }
 
@@ -83,7 +83,7 @@ export function planSession(context: ActionContext, request: SessionRequest): Pr
     ...(await planContent(sql)),
     sessionId: services.createId(),
     startedAt,
-    localDate: toLocalDate(startedAt),
+    localDate,
     prepMs: (await loadSettings(sql)).prepSec * MS_PER_SECOND,
   }));
 }

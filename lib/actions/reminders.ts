@@ -34,10 +34,11 @@ async function scheduleNotifications(
   getText: GetNotificationText,
 ): Promise<string[] | null> {
   const { notificationScheduler: scheduler, clock, logError } = services;
+  const now = clock.toLocalTime(clock.read().wallMs);
   const ids: string[] = [];
   try {
     for (const weekday of reminder.weekdays) {
-      const text = getText(getNextFiringDate(weekday, reminder, clock.read().wallMs));
+      const text = getText(getNextFiringDate(weekday, reminder, now));
       ids.push(await scheduler.scheduleWeekly(weekday, reminder.hour, reminder.minute, text));
     }
     return ids;

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 
 import type { Haptics } from '@/lib/services/types';
 
-// Notification patterns, because an impact is too short and weak to notice on Android.
+// Notification patterns, because on Android an impact is a single pulse of at most 60 ms.
 const FEEDBACK_TYPES = {
   prep: NotificationFeedbackType.Success,
   hold: NotificationFeedbackType.Error,
@@ -13,5 +13,5 @@ const FEEDBACK_TYPES = {
 
 export const deviceHaptics: Haptics = {
   vibrate: (cue) => notificationAsync(FEEDBACK_TYPES[cue]),
-  tick: () => selectionAsync(),
+  playSelectionFeedback: () => selectionAsync(),
 };

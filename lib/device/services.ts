@@ -5,7 +5,7 @@ import type { Services } from '@/lib/services/types';
 
 import { deviceAppState } from './app-state';
 import { deviceBackButton } from './back-button';
-import { deviceClock } from './clock';
+import { createDeviceClock } from './clock';
 import { deviceHaptics } from './haptics';
 import { deviceKeepAwake } from './keep-awake';
 import { createDeviceNotificationScheduler, deviceNotificationTaps } from './notifications';
@@ -18,7 +18,7 @@ import { DeviceTimePicker } from './time-picker';
 
 export function createDeviceServices(): Services {
   return {
-    clock: deviceClock,
+    clock: createDeviceClock(),
     appState: deviceAppState,
     backButton: deviceBackButton,
     openConnection: openDeviceConnection,

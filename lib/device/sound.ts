@@ -50,7 +50,10 @@ export function createDeviceSound(): SoundPlayer {
     },
 
     stop() {
-      lastPlayer?.pause();
+      if (lastPlayer === null) return;
+      // On foreground the native module resumes a clip that it interrupted, even after pause().
+      lastPlayer.volume = 0;
+      lastPlayer.pause();
     },
   };
 }

@@ -3,7 +3,7 @@ import type { DatedDuration } from '@/types/session';
 
 import { createRange, sumValues } from './arrays';
 import { MS_PER_SECOND } from './durations';
-import { addCalendarDays, DAYS_PER_WEEK, getWeekStart } from './local-date';
+import { addCalendarDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from './local-date';
 
 export type ChartRange = 'days30' | 'days90' | 'all';
 
@@ -19,6 +19,9 @@ export const CHART_RANGES: readonly ChartRange[] = ['days30', 'days90', 'all'];
 
 const RANGE_DAY_COUNTS = { days30: 30, days90: 90 };
 const WEEK_COUNT = 6;
+/** With more, points lie closer together than the line is wide. */
+const MAX_POINT_COUNT = 120;
+const DOWNSAMPLED_POINT_COUNT = 60;
 const MAX_AXIS_INTERVAL_COUNT = 4;
 const MIN_ALL_TIME_DAY_COUNT = 7;
 const AXIS_STEPS_SEC = [15, 30, 60, 120, 300, 600, 900, 1800, 3600];
@@ -52,6 +55,18 @@ export function findPeak<Point extends DatedDuration>(points: readonly Point[]):
     (peak, point) => (peak === null || point.durationMs > peak.durationMs ? point : peak),
     null,
   );
+}
+
+/** Above MAX_POINT_COUNT points, keeps only the best day of each equal part of the axis. */
+export function downsamplePoints({ points, startDate, endDate }: BestHoldSeries): DatedDuration[] {
+  if (points.length <= MAX_POINT_COUNT) return points;
+  const bucketDayCount = (countDaysBetween(startDate, endDate) + 1) / DOWNSAMPLED_POINT_COUNT;
+  const peaks = new Map<number, DatedDuration>();
+  for (const point of points) {
+    const bucketIndex = Math.floor(countDaysBetween(startDate, point.date) / bucketDayCount);
+    if (point.durationMs > (peaks.get(bucketIndex)?.durationMs ?? 0)) peaks.set(bucketIndex, point);
+  }
+  return [...peaks.values()];
 }
 
 /** Round values from 0 to at least maxMs. */

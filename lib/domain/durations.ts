@@ -42,7 +42,11 @@ export function formatSeconds(durationMs: number): string {
   return (floorToStep(durationMs, MS_PER_TENTH) / MS_PER_SECOND).toFixed(1);
 }
 
-/** +5.0 s or −5.0 s. */
-export function formatSignedSeconds(differenceMs: number): string {
-  return `${differenceMs < 0 ? '−' : '+'}${formatSeconds(Math.abs(differenceMs))} s`;
+/** +5.0 s or −5.0 s; from 100 s on, +1:40.0. */
+export function formatDifference(differenceMs: number): string {
+  const sign = differenceMs < 0 ? '−' : '+';
+  const sizeMs = Math.abs(differenceMs);
+  return (
+    sign + (sizeMs < 100 * MS_PER_SECOND ? `${formatSeconds(sizeMs)} s` : formatHoldTime(sizeMs))
+  );
 }

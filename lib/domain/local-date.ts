@@ -4,7 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { LocalDate, TimeOfDay, Timestamp, Weekday } from '@/types/calendar';
+import type { LocalDate, TimeOfDay, Weekday } from '@/types/calendar';
 
 import { createRange, getItem } from './arrays';
 
@@ -13,13 +13,12 @@ export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 
 const MS_PER_UTC_DAY = 86_400_000;
 
-export function toLocalDate(time: Timestamp | Date): LocalDate {
+export function toLocalDate(time: Date): LocalDate {
   return lightFormat(time, 'yyyy-MM-dd');
 }
 
-export function toTimeOfDay(time: Timestamp | Date): TimeOfDay {
-  const date = new Date(time);
-  return { hour: date.getHours(), minute: date.getMinutes() };
+export function toTimeOfDay(time: Date): TimeOfDay {
+  return { hour: time.getHours(), minute: time.getMinutes() };
 }
 
 /** The time on a fixed date with no daylight-saving change, on which every time of day exists. */
@@ -60,6 +59,6 @@ export function listWeekdays(firstWeekday: Weekday): Weekday[] {
   return [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
 }
 
-export function getMsUntilMidnight(now: Timestamp): number {
-  return startOfDay(addDays(now, 1)).getTime() - now;
+export function getMsUntilMidnight(now: Date): number {
+  return startOfDay(addDays(now, 1)).getTime() - now.getTime();
 }

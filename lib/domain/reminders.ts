@@ -1,6 +1,6 @@
 import { set } from 'date-fns/set';
 
-import type { LocalDate, TimeOfDay, Timestamp, Weekday } from '@/types/calendar';
+import type { LocalDate, TimeOfDay, Weekday } from '@/types/calendar';
 
 import {
   addCalendarDays,
@@ -14,7 +14,7 @@ import {
 /** iOS keeps 64 pending notifications, and a reminder needs up to 7. */
 export const MAX_REMINDER_COUNT = 9;
 
-export function getNextFiringDate(weekday: Weekday, time: TimeOfDay, now: Timestamp): LocalDate {
+export function getNextFiringDate(weekday: Weekday, time: TimeOfDay, now: Date): LocalDate {
   const today = toLocalDate(now);
   const dayCount = countDaysUntilWeekday(getWeekday(today), weekday);
   const timeToday = set(now, {
@@ -23,7 +23,7 @@ export function getNextFiringDate(weekday: Weekday, time: TimeOfDay, now: Timest
     seconds: 0,
     milliseconds: 0,
   });
-  const hasFiredToday = dayCount === 0 && timeToday.getTime() <= now;
+  const hasFiredToday = dayCount === 0 && timeToday <= now;
   return addCalendarDays(today, hasFiredToday ? DAYS_PER_WEEK : dayCount);
 }
 

@@ -16,7 +16,7 @@ export interface Streak {
   pendingRest: PendingRest | null;
 }
 
-export interface WeekDay {
+export interface DayStatus {
   date: LocalDate;
   state: 'trained' | 'rest' | 'open' | 'missed' | 'upcoming';
 }
@@ -42,7 +42,7 @@ function calculateRunLengths(log: TrainingLog): number[] {
   });
 }
 
-function findDayIndex(log: TrainingLog, date: LocalDate): number {
+function findTrainingDayIndex(log: TrainingLog, date: LocalDate): number {
   return log.trainingDays.findIndex((day) => day.date === date);
 }
 
@@ -50,7 +50,7 @@ function findPendingRest(log: TrainingLog, today: LocalDate): PendingRest | null
   const enrollment = findActiveEnrollment(log.enrollments);
   if (enrollment === null) return null;
   const restDate = getRestDate(enrollment);
-  if (restDate === null || findDayIndex(log, restDate) !== -1) return null;
+  if (restDate === null || findTrainingDayIndex(log, restDate) !== -1) return null;
   const isPending = today === restDate || today === addCalendarDays(restDate, 1);
   return isPending ? { restDate, nextDayIndex: getNextTrainingDayIndex(enrollment) } : null;
 }
@@ -58,7 +58,8 @@ function findPendingRest(log: TrainingLog, today: LocalDate): PendingRest | null
 /** A run length depends only on earlier dates, so dates after today have no effect. */
 export function calculateStreak(log: TrainingLog, today: LocalDate): Streak {
   const runLengths = calculateRunLengths(log);
-  const getRunLength = (date: LocalDate): number => runLengths[findDayIndex(log, date)] ?? 0;
+  const getRunLength = (date: LocalDate): number =>
+    runLengths[findTrainingDayIndex(log, date)] ?? 0;
 
   const pendingRest = findPendingRest(log, today);
   const countBeforeRest = pendingRest ? getRunLength(addCalendarDays(pendingRest.restDate, -1)) : 0;
@@ -73,25 +74,29 @@ export function calculateLongestStreak(log: TrainingLog): number {
   return calculateRunLengths(log).reduce((longest, length) => Math.max(longest, length), 0);
 }
 
-/** true for the active enrollment's next rest date and for the date after a day before a rest. */
+/** true for the active enrollment's pending rest date, and for a past one that kept the streak. */
 function isRestDate(log: TrainingLog, date: LocalDate): boolean {
   const activeEnrollment = findActiveEnrollment(log.enrollments);
   if (activeEnrollment && getRestDate(activeEnrollment) === date) return true;
-  const earlier = log.trainingDays[findDayIndex(log, addCalendarDays(date, -1))];
-  const later = log.trainingDays[findDayIndex(log, addCalendarDays(date, 1))];
+  const earlier = log.trainingDays[findTrainingDayIndex(log, addCalendarDays(date, -1))];
+  const later = log.trainingDays[findTrainingDayIndex(log, addCalendarDays(date, 1))];
   return earlier !== undefined && later !== undefined && isBridgedByRestDate(log, earlier, later);
 }
 
-function getWeekDayState(log: TrainingLog, date: LocalDate, today: LocalDate): WeekDay['state'] {
-  if (date <= today && findDayIndex(log, date) !== -1) return 'trained';
+function getDayState(log: TrainingLog, date: LocalDate, today: LocalDate): DayStatus['state'] {
+  if (date <= today && findTrainingDayIndex(log, date) !== -1) return 'trained';
   if (isRestDate(log, date)) return 'rest';
   if (date === today) return 'open';
   return date < today ? 'missed' : 'upcoming';
 }
 
-export function listWeekDays(log: TrainingLog, today: LocalDate, firstWeekday: Weekday): WeekDay[] {
+export function listDayStatuses(
+  log: TrainingLog,
+  today: LocalDate,
+  firstWeekday: Weekday,
+): DayStatus[] {
   return listWeekDates(today, firstWeekday).map((date) => ({
     date,
-    state: getWeekDayState(log, date, today),
+    state: getDayState(log, date, today),
   }));
 }

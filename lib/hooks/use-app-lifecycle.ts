@@ -14,7 +14,8 @@ export function useAppLifecycle(runtime: Runtime): void {
     function refreshCalendar(): void {
       runtime.calendarStore.getState().refresh();
       clearTimeout(midnightTimeout);
-      midnightTimeout = setTimeout(refreshCalendar, getMsUntilMidnight(clock.read().wallMs));
+      const now = clock.toLocalTime(clock.read().wallMs);
+      midnightTimeout = setTimeout(refreshCalendar, getMsUntilMidnight(now));
     }
 
     refreshCalendar();

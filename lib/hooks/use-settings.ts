@@ -47,6 +47,6 @@ export function useSelectionFeedback(): () => void {
   const { haptics, logError } = useServices();
   const isVibrationOn = useSettings().data?.vibrationOn ?? false;
   return () => {
-    if (isVibrationOn) haptics.tick().catch(logError);
+    if (isVibrationOn) haptics.playSelectionFeedback().catch(logError);
   };
 }

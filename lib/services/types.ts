@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
-import type { TimeOfDay, Weekday } from '@/types/calendar';
+import type { TimeOfDay, Timestamp, Weekday } from '@/types/calendar';
 import type { Language } from '@/types/settings';
 import type { ClockReading, CueKind } from '@/types/timer';
 
@@ -9,6 +9,8 @@ export type Unsubscribe = () => void;
 export interface Clock {
   /** Whole milliseconds. The monotonic clock does not advance while the device sleeps. */
   read(): ClockReading;
+  /** A Date whose local fields show timestamp in the phone's current time zone. */
+  toLocalTime(timestamp: Timestamp): Date;
 }
 
 export type AppVisibility = 'foreground' | 'background';
@@ -58,8 +60,7 @@ export interface SoundPlayer {
 
 export interface Haptics {
   vibrate(cue: Exclude<CueKind, 'countdown'>): Promise<void>;
-  /** Touch feedback for a changed selection. */
-  tick(): Promise<void>;
+  playSelectionFeedback(): Promise<void>;
 }
 
 export interface KeepAwake {

@@ -66,6 +66,17 @@ describe("today's card on Home", () => {
     expect(getControl('Start day 2')).toBeOnTheScreen();
   });
 
+  it('keeps a session on its date and offers the next day after travel to the east', async () => {
+    const device = await renderProgram(1, '2027-03-01T18:00');
+
+    device.clock.zoneShiftMs = 12 * 3_600_000;
+    await backgroundApp(device, 1000);
+    expect(getControl('Start day 2')).toBeOnTheScreen();
+    await pressControl('History', 'tab');
+
+    expect(getControl('Yesterday', 'heading')).toBeOnTheScreen();
+  });
+
   it('offers the same day again after a partial attempt', async () => {
     await renderProgram(1, '2027-03-02T18:00');
     await pressControl('Start day 2');

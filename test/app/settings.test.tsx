@@ -40,6 +40,20 @@ it('applies the prep countdown to the next session', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('00:03.0');
 });
 
+it.each([
+  [true, 1],
+  [false, 0],
+])(
+  'with vibrationOn %s, gives touch feedback %i times for a selection',
+  async (vibrationOn, expected) => {
+    const { haptics } = await openSettings({ settings: { vibrationOn } });
+
+    await pressControl('3 s', 'radio');
+
+    expect(haptics.selectionFeedbackCount).toBe(expected);
+  },
+);
+
 it('plays a sample at a changed volume', async () => {
   const { sound } = await openSettings();
 

@@ -68,14 +68,14 @@ export class FakeSound implements SoundPlayer {
 
 export class FakeHaptics implements Haptics {
   readonly calls: { cue: CueKind; timeMs: number }[] = [];
-  tickCount = 0;
+  selectionFeedbackCount = 0;
 
   async vibrate(cue: CueKind): Promise<void> {
     this.calls.push({ cue, timeMs: Date.now() });
   }
 
-  async tick(): Promise<void> {
-    this.tickCount += 1;
+  async playSelectionFeedback(): Promise<void> {
+    this.selectionFeedbackCount += 1;
   }
 }
 

@@ -78,6 +78,30 @@ describe('background', () => {
   });
 });
 
+describe('the background time of a free hold', () => {
+  it.each([
+    ['is 0 when the hold began in the background', 600_000, 0],
+    ['is absent when the app returned during prep', 1000, null],
+  ])('%s', async (_title, backgroundMs, expected) => {
+    const app = await startSession(FREE_HOLD, { settings: { prepSec: 5 } });
+    await advanceClock(3000);
+
+    await app.suspendApp(backgroundMs);
+
+    expect(app.getSession().backgroundHoldMs).toBe(expected);
+  });
+
+  it('is absent when the process ended in the background', async () => {
+    const app = await startSession(FREE_HOLD);
+    await advanceClock(10_000);
+    app.commands.enterBackground();
+
+    const restarted = await restartProcess(app, 60_000);
+
+    expect(restarted.getSession().backgroundHoldMs).toBeNull();
+  });
+});
+
 describe('pause limit', () => {
   it('resumes after exactly 30 minutes', async () => {
     const app = await pauseAfter(FREE_HOLD, 40_000);

@@ -13,6 +13,9 @@ import { getCurrentPhase, getNextPhase, getPhaseElapsedMs, getPhaseEndMs } from 
 /** A cue that is this late or later is dropped. */
 const CUE_EXPIRY_MS = 500;
 
+/** A skip this early in a hold was meant for the phase before it: a late or double tap. */
+const SKIP_GUARD_MS = 400;
+
 /** nowMs is monotonic time, here and throughout the engine. */
 export type TimerTransition = (timer: ActiveTimer, nowMs: number) => TimerUpdate;
 
@@ -21,14 +24,23 @@ export function getPosition(timer: ActiveTimer): TimerPosition {
   return { phaseIndex, consumedCueCount, holdTimesMs };
 }
 
-/** The hold times if the current phase ends at endMs. */
-export function collectHoldTimes(timer: ActiveTimer, endMs: number): number[] {
-  if (getCurrentPhase(timer).kind !== 'hold') return timer.holdTimesMs;
-  return [...timer.holdTimesMs, floorToStep(getPhaseElapsedMs(timer, endMs), MS_PER_TENTH)];
+/** The time of the current hold as it would be stored; 0 during prep and rest. */
+export function getCurrentHoldMs(timer: ActiveTimer, nowMs: number): number {
+  if (getCurrentPhase(timer).kind !== 'hold') return 0;
+  return floorToStep(getPhaseElapsedMs(timer, nowMs), MS_PER_TENTH);
+}
+
+/** The hold times if the session ends at nowMs. A hold with no time yet counts as not reached. */
+export function collectHoldTimes(timer: ActiveTimer, nowMs: number): number[] {
+  const holdMs = getCurrentHoldMs(timer, nowMs);
+  return holdMs > 0 ? [...timer.holdTimesMs, holdMs] : timer.holdTimesMs;
 }
 
 function endPhase(timer: ActiveTimer, endMs: number): ActiveTimer | FinishedTimer {
-  const holdTimesMs = collectHoldTimes(timer, endMs);
+  const isHold = getCurrentPhase(timer).kind === 'hold';
+  const holdTimesMs = isHold
+    ? [...timer.holdTimesMs, getCurrentHoldMs(timer, endMs)]
+    : timer.holdTimesMs;
   if (getNextPhase(timer) === null) return { status: 'finished', holdTimesMs };
   const position = { phaseIndex: timer.phaseIndex + 1, consumedCueCount: 0, holdTimesMs };
   return timer.status === 'running'
@@ -100,10 +112,20 @@ export function resumeTimer(timer: ActiveTimer, nowMs: number): TimerUpdate {
   );
 }
 
+function isSkipGuarded(timer: ActiveTimer, nowMs: number): boolean {
+  return (
+    timer.status === 'running' &&
+    timer.phaseIndex > 0 &&
+    getCurrentPhase(timer).kind === 'hold' &&
+    getPhaseElapsedMs(timer, nowMs) < SKIP_GUARD_MS
+  );
+}
+
 /** A paused timer stays paused, at the start of the next phase. */
 export function skipPhase(timer: ActiveTimer, nowMs: number): TimerUpdate {
   const update = advanceTimer(timer, nowMs);
   if (update.timer.status === 'finished') return update;
+  if (isSkipGuarded(update.timer, nowMs)) return update;
   const next = endPhase(update.timer, nowMs);
   return next.status === 'finished' ? { timer: next, cue: 'finish' } : advanceTimer(next, nowMs);
 }

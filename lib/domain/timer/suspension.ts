@@ -1,8 +1,8 @@
 import type { ActiveSession, Checkpoint, TimerSession } from '@/types/active-session';
 import type { ActiveTimer, ClockReading } from '@/types/timer';
 
-import { floorToStep, MS_PER_MINUTE, MS_PER_TENTH } from '../durations';
-import { getPosition } from './engine';
+import { MS_PER_MINUTE } from '../durations';
+import { advanceTimer, getCurrentHoldMs, getPosition } from './engine';
 import { buildPhases } from './phases';
 import { getCurrentPhase, getPhaseElapsedMs } from './selectors';
 
@@ -30,12 +30,20 @@ export function isPauseExpired(timer: ActiveTimer, nowMs: number): boolean {
   return timer.status === 'paused' && nowMs - timer.pausedAtMs > MAX_PAUSE_MS;
 }
 
-/** Records the time of a running free hold as the app leaves the foreground. */
-export function markBackgroundHold(session: TimerSession, nowMs: number): TimerSession {
-  const { timer } = session;
-  if (timer.status === 'paused' || getCurrentPhase(timer).durationMs !== null) return session;
-  const backgroundHoldMs = floorToStep(getPhaseElapsedMs(timer, nowMs), MS_PER_TENTH);
-  return { ...session, backgroundHoldMs };
+/** Counts the interval, and records the hold time at its start if a free hold ran during it. */
+export function applyBackgroundInterval(
+  session: TimerSession,
+  start: ClockReading,
+  end: ClockReading,
+): TimerSession {
+  const timer = addSleepTime(session.timer, start, end);
+  const timerAtEnd = advanceTimer(timer, end.monotonicMs).timer;
+  const isFreeHoldRunning =
+    timerAtEnd.status === 'running' && getCurrentPhase(timerAtEnd).durationMs === null;
+  if (!isFreeHoldRunning) return { ...session, timer };
+  // Negative for a session whose start completed in the background.
+  const holdMs = getCurrentHoldMs(session.timer, start.monotonicMs);
+  return { ...session, timer, backgroundHoldMs: Math.max(0, holdMs) };
 }
 
 export function createCheckpoint(session: ActiveSession, now: ClockReading): Checkpoint {

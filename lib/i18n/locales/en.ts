@@ -100,7 +100,7 @@ export const en = {
     tomorrow: 'Tomorrow',
     restTomorrow: 'Rest tomorrow, then {{date}}',
     viewProgram: 'View program',
-    weekDay: {
+    dayStatus: {
       trained: 'trained',
       rest: 'rest day',
       open: 'today, not trained yet',

@@ -99,7 +99,7 @@ export const sr: SerbianTranslation<typeof en> = {
     streak_one: 'dan u nizu',
     streak_few: 'dana u nizu',
     streak_other: 'dana u nizu',
-    longest: 'Najduži {{count}}',
+    longest: 'Najduži: {{count}}',
     keepStreak: 'Završi {{day}}. dan danas da sačuvaš niz.',
     doneForToday: 'Gotovo za danas',
     restDayMessage: 'Danas se odmori. Niz se ne prekida.',
@@ -107,7 +107,7 @@ export const sr: SerbianTranslation<typeof en> = {
     tomorrow: 'Sutra',
     restTomorrow: 'Sutra odmor, zatim {{date}}',
     viewProgram: 'Pogledaj program',
-    weekDay: {
+    dayStatus: {
       trained: 'odrađeno',
       rest: 'dan odmora',
       open: 'danas, još nije odrađeno',
@@ -129,8 +129,8 @@ export const sr: SerbianTranslation<typeof en> = {
     lastSet: 'Poslednja serija',
     finishStrong: 'Izdrži do kraja',
     yourBest: 'Tvoj rekord',
-    pastBest: 'Preko rekorda',
-    noRecordHint: 'Dovoljno je 5 s za prvi',
+    pastBest: 'Rekord je oboren',
+    noRecordHint: 'Postavi ga već sa 5 s',
     pausedTitle: {
       prep: 'Odbrojavanje je pauzirano',
       hold: 'Izdržaj je pauziran',
@@ -173,7 +173,8 @@ export const sr: SerbianTranslation<typeof en> = {
     correctionLabel: 'Izdržaj u sekundama',
     correctionError: 'Unesi vreme od 0 do {{seconds}} s.',
     correctionConfirm: 'Postavi vreme',
-    backgroundMessage: 'Tajmer je nastavio da radi posle izlaska iz aplikacije na {{time}}.',
+    backgroundMessage:
+      'Pri izlasku iz aplikacije tajmer je pokazivao {{time}}, a merenje se nastavilo.',
     backgroundAction: 'Upiši {{time}}',
     effortQuestion: 'Koliko je bilo teško?',
     efforts: {
@@ -230,10 +231,10 @@ export const sr: SerbianTranslation<typeof en> = {
     abandonTitle: 'Napustiti trenutni program?',
     abandonMessage: 'Kad započneš ovaj, prekidaš program „{{program}}“. Istorija i rekordi ostaju.',
     abandonConfirm: 'Napusti i započni',
-    streakWarning: 'Time prekidaš niz od {{count}} dana, koji može da sačuva samo {{day}}. dan.',
+    streakWarning: 'Time prekidaš niz od {{count}} dana. Da ga sačuvaš, danas odradi {{day}}. dan.',
     restDayWarning:
       'Danas više neće biti dan odmora, pa moraš da vežbaš da sačuvaš niz od {{count}} dana.',
-    finishedTitle: 'Program je završen',
+    finishedTitle: 'Program završen',
     finishedComparison: 'Dnevno vreme izdržaja',
     suggestion: 'Sledeći: {{program}}',
   },
@@ -339,7 +340,7 @@ export const sr: SerbianTranslation<typeof en> = {
     limit: 'Možeš da imaš najviše {{max}} podsetnika. Obriši jedan da dodaš novi.',
     permissionOff: 'Obaveštenja su isključena za Plankline.',
     openSettings: 'Otvori podešavanja',
-    exactAlarms: 'Podsetnici kasne? Dozvoli Plankline u odeljku Alarmi i podsetnici.',
+    exactAlarms: 'Podsetnici kasne? Uključi dozvolu u odeljku „Alarmi i podsetnici“.',
     exactAlarmsAction: 'Dozvoli alarme',
     schedulingError: 'Podsetnik nije zakazan, pa je isključen. Pokušaj ponovo.',
     saveError: 'Podsetnik nije sačuvan. Pokušaj ponovo.',

@@ -47,6 +47,13 @@ it('runs all 30 Beginner days, one per date', async () => {
   });
 });
 
+it("dates a session in the phone's current time zone", async () => {
+  const { context, clock } = await createTestContext({ now: '2027-03-01T18:00' });
+  clock.zoneShiftMs = 12 * 3_600_000;
+
+  expect((await planSession(context, BEGINNER)).localDate).toBe('2027-03-02');
+});
+
 it('abandons the active program when day 1 of another starts', async () => {
   const { context, dumpTables } = await createTestContext({
     now: '2027-03-05T09:00',

@@ -7,7 +7,7 @@ import { AppState, BackHandler, Linking, Platform } from 'react-native';
 
 import { deviceAppState } from '@/lib/device/app-state';
 import { deviceBackButton } from '@/lib/device/back-button';
-import { deviceClock } from '@/lib/device/clock';
+import { createDeviceClock } from '@/lib/device/clock';
 import { deviceHaptics } from '@/lib/device/haptics';
 import { deviceKeepAwake } from '@/lib/device/keep-awake';
 import { devicePreferences } from '@/lib/device/preferences';
@@ -30,10 +30,30 @@ jest.mock('expo-keep-awake', () => ({
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
-it('reads the monotonic clock in whole milliseconds', () => {
-  jest.spyOn(performance, 'now').mockReturnValueOnce(1234.9);
+describe('clock, launched in Europe/Belgrade', () => {
+  function createClock() {
+    getCalendars.mockReturnValue([{ timeZone: 'Europe/Belgrade' }]);
+    return createDeviceClock();
+  }
 
-  expect(deviceClock.read().monotonicMs).toBe(1234);
+  it('reads the monotonic clock in whole milliseconds', () => {
+    const clock = createClock();
+    jest.spyOn(performance, 'now').mockReturnValueOnce(1234.9);
+
+    expect(clock.read().monotonicMs).toBe(1234);
+  });
+
+  it.each([
+    ['Europe/Belgrade', '2027-03-01T12:15:30.250'],
+    ['America/New_York', '2027-03-01T06:15:30.250'],
+    ['Pacific/Auckland', '2027-03-02T00:15:30.250'],
+  ])('gives the local time when the phone is in %s', (timeZone, expected) => {
+    const clock = createClock();
+
+    getCalendars.mockReturnValue([{ timeZone }]);
+
+    expect(clock.toLocalTime(Date.parse('2027-03-01T11:15:30.250Z'))).toEqual(new Date(expected));
+  });
 });
 
 it('reports background and active, and ignores inactive', () => {
@@ -67,8 +87,8 @@ it.each([
   expect(notificationAsync).toHaveBeenLastCalledWith(pattern);
 });
 
-it('gives selection feedback on tick', async () => {
-  await deviceHaptics.tick();
+it('gives selection feedback', async () => {
+  await deviceHaptics.playSelectionFeedback();
 
   expect(selectionAsync).toHaveBeenCalledTimes(1);
 });

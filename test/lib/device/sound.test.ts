@@ -65,6 +65,15 @@ it('starts a different cue first and then rewinds the previous one', async () =>
   expect(calls.slice(1)).toEqual(['hold.play at 1', 'countdown.pause', 'countdown.seekTo(0,0,0)']);
 });
 
+it('mutes the playing clip on stop, so that the native resume is silent', async () => {
+  const { sound } = await prepareSound();
+  await sound.play('prep', 1);
+
+  sound.stop();
+
+  expect(createAudioPlayer.mock.results[0].value.volume).toBe(0);
+});
+
 it('pauses the playing clip on stop', async () => {
   const { sound, calls } = await prepareSound();
   await sound.play('finish', 1);

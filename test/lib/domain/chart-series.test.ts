@@ -1,11 +1,14 @@
+import { createRange } from '@/lib/domain/arrays';
 import {
   buildAxisTicksMs,
   calculateChangeMs,
+  downsamplePoints,
   getAxisStart,
   getRangeStart,
   listWeekStarts,
   sumByWeek,
 } from '@/lib/domain/chart-series';
+import { addCalendarDays } from '@/lib/domain/local-date';
 
 function createPoints(...entries) {
   return entries.map(([date, durationMs]) => ({ date, durationMs }));
@@ -45,6 +48,25 @@ it.each([
   [20_000_000, [0, 7200, 14_400, 21_600]],
 ])('covers %i ms with round axis steps', (maxMs, expectedSeconds) => {
   expect(buildAxisTicksMs(maxMs).map((tickMs) => tickMs / 1000)).toEqual(expectedSeconds);
+});
+
+describe('downsampling', () => {
+  function downsampleDays(dayCount) {
+    const startDate = '2027-01-01';
+    const points = createRange(dayCount).map((index) => ({
+      date: addCalendarDays(startDate, index),
+      durationMs: index % 10 === 3 ? 60_000 : 20_000,
+    }));
+    return downsamplePoints({ points, startDate, endDate: points.at(-1).date });
+  }
+
+  it('keeps every point up to 120', () => {
+    expect(downsampleDays(120)).toHaveLength(120);
+  });
+
+  it('keeps the best day of each of 60 parts', () => {
+    expect(downsampleDays(600).map((point) => point.durationMs)).toEqual(Array(60).fill(60_000));
+  });
 });
 
 it('lists the last six weeks from the first weekday', () => {

@@ -1,7 +1,7 @@
 import {
   formatHoldTime,
   formatMinutesSeconds,
-  formatSignedSeconds,
+  formatDifference,
   formatTimerDisplay,
 } from '@/lib/domain/durations';
 
@@ -33,6 +33,7 @@ it('formats a total without tenths', () => {
 it.each([
   [5000, '+5.0 s'],
   [-300, '−0.3 s'],
+  [100_000, '+1:40.0'],
 ])('formats the difference %i ms with its sign', (differenceMs, expected) => {
-  expect(formatSignedSeconds(differenceMs)).toBe(expected);
+  expect(formatDifference(differenceMs)).toBe(expected);
 });

@@ -36,9 +36,7 @@ describe.each([
 });
 
 it('reaches midnight after 23 hours on the date that daylight saving starts', () => {
-  expect(getMsUntilMidnight(new Date(`${SHORT_DATES[TIME_ZONE]}T00:00`).getTime())).toBe(
-    82_800_000,
-  );
+  expect(getMsUntilMidnight(new Date(`${SHORT_DATES[TIME_ZONE]}T00:00`))).toBe(82_800_000);
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import { calculateLongestStreak, calculateStreak, listWeekDays } from '@/lib/domain/streak';
+import { calculateLongestStreak, calculateStreak, listDayStatuses } from '@/lib/domain/streak';
 import { createLogFixture } from '@/test/fixtures/training-log';
 
 function countStreak(options, today) {
@@ -108,7 +108,7 @@ describe('around the rest date 03-07', () => {
     const log = createLogFixture({ programs: [{ dayCount: 8 }] });
 
     expect(
-      listWeekDays(log, '2027-03-10', 6)
+      listDayStatuses(log, '2027-03-10', 6)
         .map((day) => day.state)
         .join(' '),
     ).toBe('trained rest trained missed open upcoming upcoming');

@@ -147,6 +147,21 @@ describe('commands', () => {
     ]);
   });
 
+  it.each([
+    [50_399, 'hold'],
+    [50_400, 'rest'],
+  ])('ignores a skip in the first 400 ms of a hold: at %i ms it is in %s', (nowMs, expected) => {
+    const { timer } = skipPhase(createTimerFixture({ sets: DAY_1_SETS }), nowMs);
+
+    expect(getCurrentPhase(timer).kind).toBe(expected);
+  });
+
+  it('treats a hold with no time yet as not reached on a stop', () => {
+    expect(stopTimer(createTimerFixture({ sets: DAY_1_SETS }), 50_099).timer.holdTimesMs).toEqual([
+      20_000,
+    ]);
+  });
+
   it('finishes when the last hold is skipped', () => {
     expect(skipPhase(createTimerFixture(), 9000)).toEqual({
       timer: { status: 'finished', holdTimesMs: [9000] },
