@@ -18,6 +18,8 @@ const colorNames = Object.keys(lightColors).map(toKebabCase);
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   darkMode: 'class',
+  // No source file contains this class, so Tailwind would drop the .dark:root variables.
+  safelist: ['dark'],
   content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx'] },
   presets: [require('nativewind/preset')],
   theme: {

@@ -50,6 +50,14 @@ test('a saved hold is the record after a reload', async ({ app, page }) => {
   await expect(app.findControl('Classic plank, best 0:45.0')).toBeVisible();
 });
 
+test('the colours follow a change to the dark scheme', async ({ app, page }) => {
+  await app.openUrl('/');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(app.findControl('Plankline', 'heading')).toHaveCSS('color', 'rgb(250, 250, 250)');
+});
+
 test('a running session returns paused after a reload', async ({ app, page }) => {
   await app.openUrl('/');
   await app.pressControl('Classic plank');

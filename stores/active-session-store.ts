@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ActionContext } from '@/lib/actions/context';
 import { planSession, type SessionRequest } from '@/lib/actions/plan-session';
 import { saveSession } from '@/lib/actions/sessions';
-import { loadCheckpoint, removeCheckpoint, writeCheckpoint } from '@/lib/db/checkpoint';
+import { loadCheckpoint, removeCheckpoint } from '@/lib/db/checkpoint';
 import { createDraft } from '@/lib/domain/session-draft';
 import {
   advanceTimer,
@@ -18,13 +18,13 @@ import {
 import { buildPhases } from '@/lib/domain/timer/phases';
 import {
   applyBackgroundInterval,
-  createCheckpoint,
   isPauseExpired,
   restoreCheckpoint,
 } from '@/lib/domain/timer/suspension';
 import type { ActiveSession, SessionDraft, TimerSession } from '@/types/active-session';
 import type { ClockReading } from '@/types/timer';
 
+import { createCheckpointWriter } from './checkpoint-writer';
 import { createCuePlayer } from './cue-player';
 import type { NoticeKind } from './notice-store';
 import { createTimerScheduler } from './timer-scheduler';
@@ -64,6 +64,7 @@ export function createActiveSessionStore(
   const { database, services } = context;
   const { clock } = services;
   const cuePlayer = createCuePlayer(context);
+  const writeCheckpoint = createCheckpointWriter(context, () => onNotice('checkpointFailed'));
   const scheduler = createTimerScheduler(services, {
     onEventDue: () => applyTransition(advanceTimer),
     onCheckpointDue: persistCheckpoint,
@@ -71,7 +72,6 @@ export function createActiveSessionStore(
   let backgroundStart: ClockReading | null = null;
   /** true while a start, save or discard is in flight. Other commands are ignored meanwhile. */
   let isBusy = false;
-  let hasCheckpointFailed = false;
 
   function getSessionIfIdle(): ActiveSession | null {
     return isBusy ? null : store.getState().session;
@@ -94,16 +94,7 @@ export function createActiveSessionStore(
   }
 
   function persistCheckpoint(): void {
-    const { session } = store.getState();
-    const checkpoint = session && createCheckpoint(session, clock.read());
-    database
-      .run((sql) => (checkpoint ? writeCheckpoint(sql, checkpoint) : removeCheckpoint(sql)))
-      .catch((error: unknown) => {
-        services.logError(error);
-        // One notice per session: the write repeats every few seconds.
-        if (!hasCheckpointFailed) onNotice('checkpointFailed');
-        hasCheckpointFailed = true;
-      });
+    writeCheckpoint(store.getState().session);
   }
 
   function commitSession(session: ActiveSession | null): void {
@@ -173,7 +164,6 @@ export function createActiveSessionStore(
         await cuePlayer.prepare();
         const plan = await planSession(context, request);
         const timer = createTimer(buildPhases(plan), clock.read().monotonicMs);
-        hasCheckpointFailed = false;
         commitSession({ stage: 'timer', plan, timer, isRestored: false, backgroundHoldMs: null });
         // Day 1 creates an enrollment.
         if (plan.origin.programDayIndex === 1) onTrainingChange();

@@ -23,6 +23,7 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
   );
 }
 
+const MAX_LARGE_TITLE_LENGTH = 26;
 const EXIT_ICONS = { back: ChevronLeft, close: X };
 
 interface Props {
@@ -46,7 +47,12 @@ export function Screen({ title, exit, action, children }: Props): ReactElement {
             />
           )}
         </View>
-        <Text role="heading" variant="heading" isCompact className="flex-1 text-center">
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading'}
+          isCompact
+          className="flex-1 text-center"
+        >
           {title}
         </Text>
         <View className="w-11">{action}</View>

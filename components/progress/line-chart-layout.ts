@@ -8,7 +8,7 @@ import {
 import { countDaysBetween } from '@/lib/domain/local-date';
 import type { DatedDuration } from '@/types/session';
 
-export const PLOT_HEIGHT = 132;
+export const PLOT_HEIGHT = 148;
 
 /** Keeps the markers and the axis labels at the extremes inside the drawing. */
 const PLOT_INSET = 9;

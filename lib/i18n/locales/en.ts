@@ -123,7 +123,7 @@ export const en = {
     finishStrong: 'Finish strong',
     yourBest: 'Your best',
     pastBest: 'Past your best',
-    noRecordHint: 'Any hold from 5 s sets one',
+    noRecordHint: 'Hold 5 s to set your first',
     pausedTitle: { prep: 'Countdown paused', hold: 'Hold paused', rest: 'Rest paused' },
     pausedHint: 'Resume within 30 minutes',
     restoredTitle: 'Session restored',
