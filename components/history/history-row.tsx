@@ -14,7 +14,7 @@ import { useDateFormats } from '@/lib/hooks/use-calendar';
 import { formatSessionTitle, joinLabels } from '@/lib/i18n/labels';
 import { useServices } from '@/lib/services/context';
 import { mergeClassNames } from '@/lib/theme/merge-class-names';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsLargeText, useIsSmallWindow } from '@/lib/theme/window';
 import type { HistoryEntry } from '@/types/session';
 
 import { SessionBadges } from './session-badges';
@@ -41,6 +41,7 @@ export const HistoryRow = memo(function HistoryRow({
   const { t } = useTranslation();
   const { formatRelativeDate, formatTimeOfDay } = useDateFormats();
   const startTime = toTimeOfDay(useServices().clock.toLocalTime(entry.startedAt));
+  const isLargeText = useIsLargeText();
   const figureWidth = useIsSmallWindow() ? 40 : 52;
 
   return (
@@ -62,13 +63,13 @@ export const HistoryRow = memo(function HistoryRow({
           className="flex-row items-center gap-3 py-3"
           onPress={() => router.navigate(`/session/${entry.id}`)}
         >
-          <View className="h-12 justify-center rounded-lg bg-accent px-0.5">
-            <PlankFigure variantId={entry.variantId} side={entry.side} width={figureWidth} />
-          </View>
+          {!isLargeText && (
+            <View className="h-12 justify-center rounded-lg bg-accent px-0.5">
+              <PlankFigure variantId={entry.variantId} side={entry.side} width={figureWidth} />
+            </View>
+          )}
           <View className="flex-1">
-            <Text variant="label" numberOfLines={3}>
-              {formatSessionTitle(t, entry)}
-            </Text>
+            <Text variant="label">{formatSessionTitle(t, entry)}</Text>
             <Text variant="caption">
               {joinLabels(formatTimeOfDay(startTime), formatSetCount(t, entry))}
             </Text>

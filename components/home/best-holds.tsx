@@ -12,7 +12,7 @@ import { getVariant, VARIANT_IDS } from '@/lib/domain/variants';
 import { useStartSession } from '@/lib/hooks/use-active-session';
 import { formatRecordLabel } from '@/lib/i18n/labels';
 import { mergeClassNames } from '@/lib/theme/merge-class-names';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsSmallWindow } from '@/lib/theme/window';
 import type { VariantRecord } from '@/types/session';
 import type { VariantId } from '@/types/variant';
 

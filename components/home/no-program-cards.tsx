@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { TouchableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsSmallWindow } from '@/lib/theme/window';
 
 export function NoProgramCards({ hasSessions }: { hasSessions: boolean }): ReactElement {
   const { t } = useTranslation();

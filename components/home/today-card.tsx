@@ -22,7 +22,7 @@ import type { Streak } from '@/lib/domain/streak';
 import { useStartSession } from '@/lib/hooks/use-active-session';
 import { useCalendar, useDateFormats } from '@/lib/hooks/use-calendar';
 import { formatDayProgress, formatSetsOverview, joinLabels } from '@/lib/i18n/labels';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsLargeText, useIsSmallWindow } from '@/lib/theme/window';
 
 interface LayoutProps {
   progress: OngoingProgress;
@@ -41,6 +41,7 @@ function CardLayout({
 }: LayoutProps): ReactElement {
   const { t } = useTranslation();
   const { program, doneDayCount, state } = progress;
+  const isLargeText = useIsLargeText();
   const sentenceSize = useIsSmallWindow() ? 'text-3xl' : 'text-4xl';
   return (
     <View className="gap-3.5 rounded-2xl bg-primary p-4">
@@ -59,7 +60,7 @@ function CardLayout({
             </Text>
             <Text className="text-primary-foreground">{subtitle}</Text>
           </View>
-          {illustration}
+          {!isLargeText && illustration}
         </View>
       </View>
       <ProgressBar

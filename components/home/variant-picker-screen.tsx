@@ -18,7 +18,7 @@ import { getVariant, VARIANT_IDS } from '@/lib/domain/variants';
 import { useStartSession } from '@/lib/hooks/use-active-session';
 import { useRecords } from '@/lib/hooks/use-training';
 import { formatRecordLabel } from '@/lib/i18n/labels';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsLargeText, useIsSmallWindow } from '@/lib/theme/window';
 import type { Side, VariantId } from '@/types/variant';
 
 const SIDES: readonly Side[] = ['left', 'right'];
@@ -32,6 +32,7 @@ function VariantCard({ variantId, bestMs }: CardProps): ReactElement {
   const { t } = useTranslation();
   const startSession = useStartSession();
   const [selectedSide, setSelectedSide] = useState<Side>('left');
+  const isLargeText = useIsLargeText();
   const figureWidth = useIsSmallWindow() ? 76 : 108;
   const { nameKey, tipKey, hasSides } = getVariant(variantId);
   const side = hasSides ? selectedSide : null;
@@ -41,13 +42,13 @@ function VariantCard({ variantId, bestMs }: CardProps): ReactElement {
       <Touchable
         aria-label={formatRecordLabel(t, variantId, bestMs)}
         accessibilityHint={t(tipKey)}
-        className="flex-row gap-3"
+        className={isLargeText ? 'gap-3' : 'flex-row gap-3'}
         onPress={() => startSession({ source: 'free', exercise: { variantId, side } })}
       >
-        <View className="min-h-24 justify-center rounded-xl bg-accent px-2">
+        <View className="min-h-24 items-center justify-center rounded-xl bg-accent px-2">
           <PlankFigure variantId={variantId} side={side} width={figureWidth} />
         </View>
-        <View className="flex-1 items-start justify-center gap-1">
+        <View className="shrink grow items-start justify-center gap-1">
           <Text variant="title">{t(nameKey)}</Text>
           <Text variant="caption" className="mb-1">
             {t(tipKey)}

@@ -18,7 +18,7 @@ import { PROGRAM_IDS } from '@/lib/domain/programs';
 import { useCalendar } from '@/lib/hooks/use-calendar';
 import { useTrainingOverview } from '@/lib/hooks/use-training';
 import { formatDayProgress } from '@/lib/i18n/labels';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsSmallWindow } from '@/lib/theme/window';
 import type { ProgramId } from '@/types/program';
 import type { VariantId } from '@/types/variant';
 

@@ -17,7 +17,7 @@ import { toggleWeekday } from '@/lib/domain/reminders';
 import { useCalendar, useDateFormats } from '@/lib/hooks/use-calendar';
 import { useDeleteReminder, useSaveReminder } from '@/lib/hooks/use-reminders';
 import { useServices } from '@/lib/services/context';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsSmallWindow } from '@/lib/theme/window';
 import type { TimeOfDay, Weekday } from '@/types/calendar';
 import type { ReminderInput } from '@/types/reminder';
 

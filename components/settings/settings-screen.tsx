@@ -21,6 +21,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useLanguage } from '@/lib/hooks/use-calendar';
 import { useReminders } from '@/lib/hooks/use-reminders';
 import { useSaveLanguage, useSaveSettings, useSettings } from '@/lib/hooks/use-settings';
+import { useIsLargeText } from '@/lib/theme/window';
 import { version } from '@/package.json';
 import type { Language, PrepSec, Settings } from '@/types/settings';
 
@@ -38,11 +39,12 @@ const LANGUAGE_OPTIONS: readonly Option<Language>[] = [
 
 function RemindersLink(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const enabledCount = useReminders().data?.filter((reminder) => reminder.enabled).length ?? 0;
   return (
     <Touchable onPress={() => router.navigate('/reminders')}>
       <SettingRow icon={Bell} label={t('reminders.title')}>
-        {enabledCount > 0 && (
+        {enabledCount > 0 && !isLargeText && (
           <Text variant="caption" isCompact>
             {t('settings.remindersOn', { count: enabledCount })}
           </Text>

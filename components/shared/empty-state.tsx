@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsSmallWindow } from '@/lib/theme/window';
 import type { VariantId } from '@/types/variant';
 
 import { PlankFigure } from './plank-figure';

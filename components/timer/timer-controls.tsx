@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useSessionCommands } from '@/lib/hooks/use-active-session';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsSmallWindow } from '@/lib/theme/window';
 
 const LABEL_HEIGHT = 24;
 

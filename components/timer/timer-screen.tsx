@@ -14,7 +14,7 @@ import { useSessionCommands } from '@/lib/hooks/use-active-session';
 import { useBackButton } from '@/lib/hooks/use-back-button';
 import { formatExerciseName } from '@/lib/i18n/labels';
 import { type TimerPalette, timerPalettes } from '@/lib/theme/colors';
-import { useIsSmallWindow } from '@/lib/theme/use-is-small-window';
+import { useIsSmallWindow } from '@/lib/theme/window';
 import type { TimerSession } from '@/types/active-session';
 import type { ActiveTimer } from '@/types/timer';
 

@@ -144,6 +144,14 @@ describe('pause limit', () => {
     expect((await app.dumpTables()).sessions).toMatchObject([{ status: 'partial' }]);
   });
 
+  it('counts from the launch when the wall clock was set back before it', async () => {
+    const restarted = await restartProcess(await pauseAfter(FREE_HOLD, 40_000), -ONE_HOUR_MS);
+
+    await restarted.suspendApp(THIRTY_MINUTES_MS + 1000);
+
+    expect(restarted.notices).toEqual(['savedAfterPause']);
+  });
+
   it('is not reached by a wall-clock change in the foreground', async () => {
     const app = await pauseAfter(FREE_HOLD, 40_000);
     app.clock.shift({ wallMs: ONE_HOUR_MS });

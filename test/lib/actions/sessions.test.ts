@@ -42,6 +42,15 @@ describe('saveSession', () => {
     ]);
   });
 
+  it.each([
+    ['of another enrollment', { enrollmentId: 'abandoned' }],
+    ['of a day that is not next', { dayIndex: 2 }],
+  ])('does not advance the program for a session %s', async (_title, options) => {
+    const device = await saveDrafts([createProgramDraft(options)], ENROLLED);
+
+    expect((await loadOverview(device)).log.enrollments).toMatchObject([{ nextDayIndex: 1 }]);
+  });
+
   it('does not advance the program for a free hold', async () => {
     const device = await saveDrafts([createFreeDraft()], ENROLLED);
 
