@@ -22,7 +22,7 @@ import {
   restoreCheckpoint,
 } from '@/lib/domain/timer/suspension';
 import type { ActiveSession, SessionDraft, TimerSession } from '@/types/active-session';
-import type { ClockReading } from '@/types/timer';
+import type { ClockReading, TimerUpdate } from '@/types/timer';
 
 import { createCheckpointWriter } from './checkpoint-writer';
 import { createCuePlayer } from './cue-player';
@@ -102,10 +102,7 @@ export function createActiveSessionStore(
     persistCheckpoint();
   }
 
-  function applyTransition(transition: TimerTransition): void {
-    const session = getSessionIfIdle();
-    if (session?.stage !== 'timer') return;
-    const { timer, cue } = transition(session.timer, clock.read().monotonicMs);
+  function applyUpdate(session: TimerSession, { timer, cue }: TimerUpdate): void {
     if (cue !== null && backgroundStart === null) cuePlayer.play(cue);
 
     if (timer.status === 'finished') {
@@ -116,6 +113,12 @@ export function createActiveSessionStore(
     if (timer.phaseIndex !== session.timer.phaseIndex || timer.status !== session.timer.status) {
       persistCheckpoint();
     }
+  }
+
+  function applyTransition(transition: TimerTransition): void {
+    const session = getSessionIfIdle();
+    if (session?.stage !== 'timer') return;
+    applyUpdate(session, transition(session.timer, clock.read().monotonicMs));
   }
 
   async function saveDraft(draft: SessionDraft): Promise<void> {
@@ -164,11 +167,19 @@ export function createActiveSessionStore(
         await cuePlayer.prepare();
         const plan = await planSession(context, request);
         const timer = createTimer(buildPhases(plan), clock.read().monotonicMs);
-        commitSession({ stage: 'timer', plan, timer, isRestored: false, backgroundHoldMs: null });
+        const session: TimerSession = {
+          stage: 'timer',
+          plan,
+          timer,
+          isRestored: false,
+          backgroundHoldMs: null,
+        };
+        // In the same task as the start, so that the first cue precedes the screen's first render.
+        applyUpdate(session, advanceTimer(timer, timer.phaseStartMs));
+        persistCheckpoint();
         // Day 1 creates an enrollment.
         if (plan.origin.programDayIndex === 1) onTrainingChange();
       });
-      applyTransition(advanceTimer);
     },
 
     pause: () => applyTransition(pauseTimer),

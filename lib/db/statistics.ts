@@ -1,3 +1,4 @@
+import { getItem } from '@/lib/domain/arrays';
 import type { SqlConnection } from '@/lib/services/types';
 import type { LocalDate } from '@/types/calendar';
 import type { TrainingDay, TrainingLog } from '@/types/program';
@@ -9,14 +10,21 @@ import { listRecords } from './records';
 import { hasAnySession } from './sessions';
 import { loadSettings } from './settings';
 
-/** One row per date. A date has at most one completed program session, which MAX selects. */
-function listTrainingDays(sql: SqlConnection): Promise<TrainingDay[]> {
-  return sql.getAllAsync<TrainingDay>(
-    `SELECT local_date AS date, MAX(program_day_index) AS programDayIndex,
-       MAX(ref_id) FILTER (WHERE program_day_index IS NOT NULL) AS enrollmentId
-     FROM sessions WHERE status = 'completed' GROUP BY local_date ORDER BY local_date`,
+/**
+ * A date has at most one completed program session, which MAX selects. The days come back as one
+ * JSON value, which takes half the time of reading thousands of rows.
+ */
+async function listTrainingDays(sql: SqlConnection): Promise<TrainingDay[]> {
+  const rows = await sql.getAllAsync<{ days: string }>(
+    `SELECT json_group_array(json_object('date', local_date, 'programDayIndex', day_index,
+       'enrollmentId', enrollment_id) ORDER BY local_date) AS days
+     FROM (
+       SELECT local_date, MAX(program_day_index) AS day_index,
+         MAX(ref_id) FILTER (WHERE program_day_index IS NOT NULL) AS enrollment_id
+       FROM sessions WHERE status = 'completed' GROUP BY local_date)`,
     [],
   );
+  return JSON.parse(getItem(rows, 0).days);
 }
 
 export async function loadTrainingLog(sql: SqlConnection): Promise<TrainingLog> {

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { floorToStep } from '@/lib/domain/durations';
-import { getPhaseElapsedMs } from '@/lib/domain/timer/selectors';
+import { getNextEventMs, getPhaseElapsedMs } from '@/lib/domain/timer/selectors';
 import { useServices } from '@/lib/services/context';
 import type { ActiveTimer } from '@/types/timer';
 
@@ -20,7 +20,8 @@ export function usePhaseElapsedMs(timer: ActiveTimer, stepMs: number): number {
         const sinceStepMs = (clock.read().monotonicMs - timer.phaseStartMs) % stepMs;
         timeout = setTimeout(() => {
           scheduleNextStep();
-          onChange();
+          // A due cue must not wait behind this render. Its state change renders the step instead.
+          if (clock.read().monotonicMs < getNextEventMs(timer)) onChange();
         }, stepMs - sinceStepMs);
       }
       scheduleNextStep();
