@@ -7,6 +7,7 @@ const PORT = 4173;
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

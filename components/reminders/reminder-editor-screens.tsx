@@ -31,7 +31,7 @@ function StoredReminderEditor({ reminder }: { reminder: Reminder | undefined }):
 export function EditReminderScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryView query={useReminders()}>
+    <QueryView ignoresRefetchError query={useReminders()}>
       {(reminders) => (
         <StoredReminderEditor reminder={reminders.find((reminder) => reminder.id === id)} />
       )}

@@ -34,11 +34,18 @@ function LoadingState(): ReactElement {
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
+  /** For an editor: a failed refetch must not unmount it and lose the input. */
+  ignoresRefetchError?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the loading and error states of query, and children once it has data. */
-export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  ignoresRefetchError = false,
+  children,
+}: Props<Data>): ReactNode {
+  if (query.isRefetchError && ignoresRefetchError) return children(query.data);
   if (query.isError) return <ErrorState kind="load" onRetry={query.refetch} />;
   if (query.isPending) return <LoadingState />;
   return children(query.data);

@@ -50,7 +50,7 @@ const SetRow = memo(function SetRow({ setIndex, onPress, ...row }: RowProps): Re
       <Text
         variant={actualMs === null ? 'caption' : 'display'}
         isCompact
-        className={mergeClassNames('min-w-20 text-right', isShort && 'text-record-foreground')}
+        className={mergeClassNames('min-w-20 text-right', isShort && 'text-destructive')}
       >
         {time}
       </Text>

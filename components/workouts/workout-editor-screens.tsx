@@ -27,7 +27,7 @@ export function EditWorkoutScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen title={t('workouts.edit')} exit="back">
-      <QueryView query={useCustomWorkouts()}>
+      <QueryView ignoresRefetchError query={useCustomWorkouts()}>
         {(workouts) => {
           const workout = workouts.find((candidate) => candidate.id === id);
           return workout ? (

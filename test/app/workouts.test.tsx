@@ -136,6 +136,16 @@ describe('editor', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Core');
   });
 
+  it('keeps the input when the write and the read after it both fail', async () => {
+    const { connection } = await openEditor();
+    await enterText('Name', 'Renamed');
+    connection.failStatements(/custom_workouts/);
+
+    await pressControl('Save');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Renamed');
+  });
+
   it('leaves without a question when nothing changed', async () => {
     await openEditor();
 
