@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useDeferredValue, useReducer, useState } from 'react';
+import { type ReactElement, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,9 +23,9 @@ import type { WorkoutDefinition } from '@/types/workout';
 
 import { IntegerField } from './integer-field';
 import { StepCard } from './step-card';
+import { useBatchedCount } from './use-batched-count';
 
-/** Fills the screen. The other steps follow in a render that does not block input. */
-const INITIAL_STEP_COUNT = 4;
+const STEP_BATCH_SIZE = 2;
 
 interface FooterProps {
   validation: WorkoutValidation;
@@ -74,7 +74,7 @@ export function WorkoutEditor({ workoutId, initialDefinition }: Props): ReactEle
   const [initialForm] = useState(() => createWorkoutForm(initialDefinition));
   const [form, dispatch] = useReducer(reduceWorkoutForm, initialForm);
   const saving = useSaveCustomWorkout();
-  const renderedStepCount = useDeferredValue(WORKOUT_LIMITS.stepCount.max, INITIAL_STEP_COUNT);
+  const renderedStepCount = useBatchedCount(form.steps.length, STEP_BATCH_SIZE);
 
   const validation = validateWorkoutForm(form);
   const hasNameError = form !== initialForm && !validation.isNameValid;
